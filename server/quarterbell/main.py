@@ -1,0 +1,52 @@
+"""The API application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+from redis.asyncio import Redis
+
+from quarterbell.core.body_limit import BodyLimitMiddleware
+from quarterbell.core.errors import ErrorBody, register_error_handlers
+from quarterbell.core.runtime import REDIS_TIMEOUT_SECONDS, Runtime, get_process_runtime
+from quarterbell.features import list_routers
+
+
+@asynccontextmanager
+async def _connect_async_redis(app: FastAPI) -> AsyncIterator[None]:
+    async with Redis.from_url(
+        app.state.runtime.settings.redis_url,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+    ) as redis:
+        app.state.async_redis = redis
+        yield
+
+
+def _get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+def build_api() -> FastAPI:
+    """Build the routes and middleware, which requires no settings."""
+    app = FastAPI(
+        title="Quarterbell",
+        version=version("quarterbell"),
+        lifespan=_connect_async_redis,
+        generate_unique_id_function=_get_operation_id,
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    for router in list_routers():
+        app.include_router(router)
+    return app
+
+
+def create_app(runtime: Runtime | None = None) -> FastAPI:
+    app = build_api()
+    app.state.runtime = runtime or get_process_runtime()
+    return app

@@ -1,0 +1,28 @@
+"""Configuration, read from environment variables."""
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    """Base class that keeps secret values out of validation errors."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    redis_url: str = Field(pattern=r"^(rediss?|unix)://", repr=False)
+    redis_key_prefix: str = "quarterbell"
+    secret_key: SecretStr = Field(min_length=32)
+
+    market_data_url: str = Field(pattern=r"^https?://")
+    market_data_api_key: SecretStr
+    market_data_indexes: str = "^GSPC"
+    market_data_requests_per_minute: int = Field(default=60, gt=0)
+
+    smtp_url: str = Field(pattern=r"^smtps?://", repr=False)
+    mail_from: str

@@ -1,0 +1,13 @@
+"""The Celery application: `celery -A quarterbell.worker worker` and `... beat`."""
+
+from quarterbell.core.task_queue import create_task_queue
+from quarterbell.features import import_feature_modules
+from quarterbell.settings import Settings
+
+app = create_task_queue(Settings())
+app.set_default()
+app.conf.beat_schedule = {
+    name: entry
+    for module in import_feature_modules("tasks")
+    for name, entry in module.BEAT_SCHEDULE.items()
+}

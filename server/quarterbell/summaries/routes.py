@@ -1,0 +1,32 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter, Request, Response
+
+from quarterbell.core.runtime import RuntimeDependency
+from quarterbell.summaries import service
+from quarterbell.summaries.schemas import PendingSummary, TranscriptSummary
+from quarterbell.transcripts.schemas import TranscriptIdParameter
+
+router = APIRouter(tags=["transcripts"])
+
+
+@router.post(
+    "/transcripts/{transcriptId}/summary",
+    response_model=None,
+    responses={200: {"model": TranscriptSummary}, 202: {"model": PendingSummary}},
+)
+def request_summary(
+    runtime: RuntimeDependency,
+    transcript_id: TranscriptIdParameter,
+    request: Request,
+    response: Response,
+) -> TranscriptSummary | PendingSummary:
+    """Return the stored summary, or 202 while it is built. Repeat the request to poll.
+
+    When no summary can be built, the reply is 422 with the code `summary_unavailable`.
+    """
+    client_host = request.client.host if request.client else "unknown"
+    result = service.request_summary(runtime, transcript_id, client_host)
+    if isinstance(result, PendingSummary):
+        response.status_code = HTTPStatus.ACCEPTED
+    return result

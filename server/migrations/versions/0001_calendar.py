@@ -12,12 +12,20 @@ def upgrade() -> None:
         "companies",
         sa.Column("symbol", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_search_key", sa.Text(), nullable=False),
         sa.Column("exchange", sa.Text(), nullable=True),
         sa.Column("market_cap", sa.Double(), nullable=True),
         sa.Column("industry", sa.Text(), nullable=True),
         sa.Column("logo_url", sa.Text(), nullable=True),
         sa.Column("indexes", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("substitute_symbol", sa.Text(), nullable=True),
+        sa.Column("uses_substitute_eps", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("symbol", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "sync_successes",
+        sa.Column("resource", sa.Text(), primary_key=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table(
         "earnings_events",
@@ -64,4 +72,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_earnings_events_symbol_date"), table_name="earnings_events")
     op.drop_index(op.f("ix_earnings_events_date"), table_name="earnings_events")
     op.drop_table("earnings_events")
+    op.drop_table("sync_successes")
     op.drop_table("companies")

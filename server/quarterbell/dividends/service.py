@@ -1,0 +1,19 @@
+from datetime import date
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from quarterbell.dividends.models import Dividend
+from quarterbell.dividends.schemas import UpcomingDividend
+
+
+def find_next_dividends(
+    session: Session, symbols: list[str], today: date
+) -> dict[str, UpcomingDividend]:
+    dividends = session.scalars(
+        select(Dividend)
+        .where(Dividend.symbol.in_(symbols), Dividend.ex_date >= today)
+        .order_by(Dividend.ex_date.desc())
+    )
+    # The earliest dividend of a symbol is the last one assigned.
+    return {dividend.symbol: UpcomingDividend.model_validate(dividend) for dividend in dividends}

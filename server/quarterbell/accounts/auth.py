@@ -41,8 +41,8 @@ class Caller:
     session_id: UUID
 
 
-def _get_signing_key(runtime: Runtime) -> str:
-    return compute_keyed_hash(runtime, "session-token")
+def _get_signing_key(runtime: Runtime) -> jwt.Key:
+    return jwt.Key.load(compute_keyed_hash(runtime, "session-token"), TOKEN_ALGORITHM)
 
 
 def issue_token(runtime: Runtime, session: Session, user_id: UUID) -> str:

@@ -8,7 +8,7 @@ from quarterbell.transcripts.schemas import TranscriptSegment
 from quarterbell.transcripts.segments import list_management_indexes
 
 BOUNDARY_PATTERN = re.compile(r"""\n|(?<=[.?!]) (?=["“]?[A-Z0-9$])|(?<=[.?!]["”]) (?=[A-Z])""")
-ABBREVIATION_PATTERN = re.compile(r"\b(?:[A-Z]|Mr|Mrs|Ms|Dr|Inc|Corp|Co|Ltd|No|St|vs)\.$")
+ABBREVIATION_PATTERN = re.compile(r"(?<![\w&])(?:[A-Z]|Mr|Mrs|Ms|Dr|Inc|Corp|Co|Ltd|No|St|vs)\.$")
 DISCLAIMER_PATTERN = re.compile(
     r"forward.looking|safe harbor|differ materially|materially differ|risks and uncertainties"
     r"|risk factors|securities and exchange|\bSEC\b|reconcil|undertake|obligation to|webcast"

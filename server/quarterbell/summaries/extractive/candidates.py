@@ -14,7 +14,7 @@ from quarterbell.transcripts.schemas import CallSection, TranscriptSegment
 
 MIN_WORD_COUNT = 4
 MAX_WORD_COUNT = 60
-HIGHLIGHT_METRICS = {"segment_revenue", "orders", "dividend", "repurchases"}
+HIGHLIGHT_METRICS = {"segment_revenue", "orders", "operations", "dividend", "repurchases"}
 YEAR_PATTERN = re.compile(r"\b(19|20)\d\d\b")
 TRANSCRIBER_NOTE_PATTERN = re.compile(r" ?\[[^\]]*\]")
 
@@ -139,12 +139,17 @@ def _classify_statement(text: str, metrics: frozenset[str]) -> SummarySection | 
 
 def _has_partial_scope(text: str) -> bool:
     subject = vocabulary.QUANTITY.split(text, maxsplit=1)[0]
-    return bool(vocabulary.PARTIAL_SCOPE.search(subject))
+    return bool(
+        vocabulary.PARTIAL_SCOPE.search(subject) or vocabulary.NAMED_UNIT_OPENING.match(subject)
+    )
 
 
 def _is_outlook(text: str) -> bool:
     if vocabulary.PAST_TENSE.search(text):
-        text = vocabulary.COMPARISON_WITH_OUTLOOK.sub("", text)
+        # A result that is compared with guidance is not itself guidance.
+        return bool(
+            vocabulary.FORWARD_VERB.search(text) or vocabulary.GUIDANCE_STATEMENT.search(text)
+        )
     return bool(vocabulary.OUTLOOK.search(text))
 
 

@@ -16,6 +16,13 @@ MAX_LINE_COUNTS = {
     SummarySection.HIGHLIGHTS: 5,
     SummarySection.RISKS: 2,
 }
+# A section's first line is its best one. A further line must reach this score.
+MIN_FURTHER_LINE_SCORES = {
+    SummarySection.FINANCIALS: 2.5,
+    SummarySection.GUIDANCE: 2.5,
+    SummarySection.HIGHLIGHTS: 2.0,
+    SummarySection.RISKS: 1.1,
+}
 # Added to each line's word count, so that very short lines do not win on length alone.
 LINE_COST = 10
 REPEATED_TOPIC_FACTOR = 0.75
@@ -53,19 +60,19 @@ def _select_candidates(scores: dict[Candidate, float]) -> list[Candidate]:
         return value / (candidate.word_count + LINE_COST)
 
     remaining = list(scores)
-    while remaining := [candidate for candidate in remaining if _can_add(candidate, selection)]:
+    while remaining := [line for line in remaining if _can_add(line, scores[line], selection)]:
         filled_sections = {candidate.section for candidate in selection}
         first_lines = [line for line in remaining if line.section not in filled_sections]
         selection.append(max(first_lines or remaining, key=get_value_per_word))
     return selection
 
 
-def _can_add(candidate: Candidate, selection: list[Candidate]) -> bool:
+def _can_add(candidate: Candidate, score: float, selection: list[Candidate]) -> bool:
     line_count = sum(line.section is candidate.section for line in selection)
     return (
         line_count < MAX_LINE_COUNTS[candidate.section]
         and candidate.word_count + sum(line.word_count for line in selection) <= WORD_BUDGET
-        and (candidate.is_prepared or line_count == 0 or "earnings_per_share" in candidate.metrics)
+        and (line_count == 0 or score >= MIN_FURTHER_LINE_SCORES[candidate.section])
         and not _is_repetition(candidate, selection)
     )
 

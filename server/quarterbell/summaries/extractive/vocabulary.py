@@ -15,7 +15,8 @@ FINITE_VERB = compile_pattern(
     |came|saw|paid|bought|spent|took|made|won|sold|drove|led|set|hit|stood|stands?|brings?|brought
     |expects?|anticipates?|remains?|continues?|see|plan|intend|believe|estimate|project|forecast
     |assumes?|represents?|reflects?|includes?|implies|calls|totals|equates|translates|ranges
-    |(?<=,\s)(up|down)
+    |compares?|rolls|results\sin|gives|puts|amounts|increases|raises|leaves|marks|look\sfor|think
+    |to\sbe|(?<=,\s)(up|down)|(?<=\d,\s)an?\s(in|de)crease|(?<=illion,\s)an?\s(in|de)crease
     |(?!adjusted|diluted|consolidated|compared|related|combined|based|weighted)\w{2,}ed)\b"""
 )
 
@@ -29,6 +30,7 @@ METRIC_WEIGHTS = {
     "dividend": 4.5,
     "repurchases": 3.0,
     "orders": 4.0,
+    "operations": 3.0,
     "cash_flow": 3.0,
     "capital_spending": 3.0,
     "margin": 2.5,
@@ -45,8 +47,9 @@ METRIC_PATTERNS = {
         r"""(^|,\s|\b(total|consolidated|company.?(wide|'s)?|overall|quarter(ly)?|q[1-4]|year|20\d\d
         |'\d\d
         |our|record|reported|delivered|generated|achieved|posted|expects?|anticipates?|for|and|with
-        |gaap|adjusted|that|project|sale)\s)
-        ((net|operating)\s)?(revenues?|sales)\b(?!\s(from|in\s(?!the\s(\w+\squarter|quarter|range)|q\d|20)
+        |gaap|adjusted|that|as|project|sale)\s)
+        ((net|operating)\s)?(revenues?|sales)\b
+        (?!\s(from|in\s(?!the\s(\w+\squarter|quarter|range)|q\d|20)
         |to\s(the|our)|per\b|team|force|mix|price))
         | \bnet\sinterest\sincome\b | \d\s[mb]illion\s(in|of)\s(total\s|net\s)?(revenues?|sales)\b"""
     ),
@@ -54,13 +57,14 @@ METRIC_PATTERNS = {
     "comparable_sales": compile_pattern(
         r"\b(same.(store|center|property)|(comp|comparable|identical)\s(store\s)?sales|organic)"
     ),
-    "profit": compile_pattern(
-        r"\b(ebitda|noi|net\s(income|loss|earnings)|operating\s(income|profit|earnings|loss))\b"
-    ),
+    "profit": compile_pattern(r"\b(ebitda?|noi|(net|operating)\s(income|profit|earnings|loss))\b"),
     "dividend": compile_pattern(r"\bdividend\b"),
     "repurchases": compile_pattern(r"\b(repurchas|buyback|bought\sback)"),
     "orders": compile_pattern(
         r"\b(backlog|orders|bookings|arr|aum|assets\sunder|auc|net\sproduction)\b"
+    ),
+    "operations": compile_pattern(
+        r"\b(occupancy|load\sfactor|subscribers|deposits|loans|volumes?|shipments|deliveries)\b"
     ),
     "cash_flow": compile_pattern(r"\bcash\s(flows?|from\soperat|provided)"),
     "capital_spending": compile_pattern(r"\b(capex|capital\s(expenditure|spend))"),
@@ -74,10 +78,12 @@ COMPANY_SCOPE = compile_pattern(r"\b(total|consolidated|company|record|quarter|q
 PARTIAL_SCOPE = compile_pattern(
     r"\b(segments?|divisions?|business(es)?|regions?|category|americas?|europe|emea|asia|china)\b"
 )
-SEGMENT_INTRODUCTION = re.compile(
-    r"\b(segment|division)\b|\b([Tt]urning|[Mm]oving|[Ss]tarting|[Bb]eginning) (\w+ ){1,3}"
-    r"(?!Slide|Page|Q\d|GAAP|EPS)[A-Z]"
+# An opening such as "In Refrigeration" or "Turning to Aerospace".
+NAMED_UNIT_OPENING = re.compile(
+    r"(^|(?<=\. ))(In|At|Within|(Turning|Moving|Starting|Beginning) (\w+ ){0,2}(to|with))"
+    r" (our |the )?(?!Slide|Page|Q\d|GAAP|EPS|FY|Jan|Feb|March|Apr|May|Ju|Aug|Sep|Oct|Nov|Dec)[A-Z]"
 )
+SEGMENT_INTRODUCTION = re.compile(rf"\b(segment|division)\b|{NAMED_UNIT_OPENING.pattern}")
 # Wording that says whose figure a line reports: the company's, or a named unit's.
 EXPLICIT_SUBJECT = re.compile(
     r"(?i:\b(total|consolidated|company|eps|share|cash|capital|capex|debt|tax|dividend)\b)"
@@ -97,15 +103,17 @@ OUTLOOK = compile_pattern(
     |anticipated|forecast(ed)?|estimated)|guidance|guiding|our\sguide|aiming|next\syear|outlook|forecasts?|forecasting|projecting
     |we\s(\w+\s)?(project|estimate|plan|intend)|planning|targeting|on\s(our\s)?track\sto|believes?\sthat.*will\sbe|should\s(be|come|grow)
     |will\s(be|range)\s(in\sthe|between|approximately|about|around|up|down|from)
-    |(raising|increasing|reaffirming|reiterating|narrowing|lowering|updating|maintaining)\sour
-    |to\sbe\s(in\s(the|a)\srange|between)|we\ssee\s20\d\d|expectation\s(is|for)|expected\sto)\b"""
+    |(raising|increasing|reaffirming|reiterating|narrowing|lowering|updating|maintaining|adjusting
+    |revising)\s(our|the)
+    |projections?|to\sbe\s(in\s(the|a)\srange|between|\$)
+    |we\ssee\s20\d\d|expectation\s(is|for)|expected\sto)\b"""
 )
-COMPARISON_WITH_OUTLOOK = compile_pattern(
-    r"""\b(above|below|ahead\sof|exceed\w*|beat\w*|than|in\sline\swith|within|end\sof|midpoint\sof
-    |versus|compared\s(to|with)|surpass\w+|consistent\swith)\s(\S+\s){0,5}?
-    (guidance|outlook|forecast).*"""
+FORWARD_VERB = compile_pattern(
+    r"\b(expect(s|ing)?|anticipat(e|es|ing)|will|should|to\sbe|plan|(is|are)\s(\w+\s)?\w+ed\sto)\b"
 )
-PAST_TENSE = compile_pattern(r"\b(was|were|came|grew|rose|fell|delivered|reported|achieved)\b")
+PAST_TENSE = compile_pattern(
+    r"\b(was|were|came|grew|rose|fell|delivered|reported|achieved|generated|recorded|outperformed)\b"
+)
 
 RISK_CAUSE = compile_pattern(
     r"""\b(headwinds?|inflation\w*|shortages?|disruptions?|constraints?|tariffs?|uncertaint\w+
@@ -134,16 +142,18 @@ NEWSWORTHY = compile_pattern(rf"\d | guidance | outlook | {BUSINESS_EVENT.patter
 
 # Wording that needs an earlier sentence, or that is conversational.
 CONTEXT_DEPENDENCE = compile_pattern(
-    r"""^(this(?!\s(quarter|year|morning))|that|these|those|it|they|he|she|both|which|such|there|here
-      |of\s(that|this|which)|the\s(\w+\s)?(increase|decrease|decline|improvement|change|growth|rest
+    r"""^(this(?!\s(quarter|year|morning))|that|these|those|it|they|their|he|she|both|which|such|there
+      |here|of\s(that|this|which)|the\s(\w+\s)?(increase|decrease|decline|improvement|change|growth|rest
       |remainder|balance\s(?!sheet)|latter|former|other|difference|reduction))\b
     | \b(this|that|these|those|the|basis,)\s(segment|business|division|region|market|area|group)\b
-    | ^(segment|where|like)\b | ^(our|the)\s(previous|prior)\s | \bwas\sdriven\sby\D*$
+    | ^(segment|where|like|one,|two,|three,|just\sto|in\sother\swords|to\spause)(?!\w)
+    | ^(our\s|the\s)?(previous|prior)\s
+    | ^([^,]{0,25},\s)?(as|while|although|because|if|when)\s[^,]*$ | \bwas\sdriven\sby\D*$
     | ^.{0,50}\b(these|those)\s(?!results)\w+ | \b(kind\sof|sort\sof|you)\b | \s--\s"""
 )
 CALL_PROCEDURE = compile_pattern(
-    r"""\b(slides?|page|thank|thanks|let\sme|let's|i'll|i\swill|i'd|turn\sthe\scall|questions?|i\smean
-    |excuse\sme|sorry|probably|we've\sgot
+    r"""\b(slides?|page|chart|thank|thanks|let\sme|let's|i'll|i\swill|i'd|turn\sthe\scall|questions?|i\smean
+    |diversity|foundation\shas|donat\w+|excuse\sme|sorry|probably|we've\sgot
     |you\sknow|inaudible|indecipherable|technical\sissues)\b | \? | \.\.\."""
 )
 EARNINGS_GUIDANCE_RANGE = compile_pattern(

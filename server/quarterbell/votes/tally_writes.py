@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, delete, select, update
+from sqlalchemy import case, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -22,8 +22,8 @@ _ADD_TO_TALLY = (
     .on_conflict_do_update(
         index_elements=[VoteTally.event_id],
         set_={
-            "beat": VoteTally.beat + bindparam("beat"),
-            "miss": VoteTally.miss + bindparam("miss"),
+            "beat": VoteTally.beat + insert(VoteTally).excluded.beat,
+            "miss": VoteTally.miss + insert(VoteTally).excluded.miss,
         },
     )
     .returning(VoteTally.beat, VoteTally.miss)

@@ -11,7 +11,7 @@ US_QUALIFIER_PATTERN = re.compile(rf"^{US_VENUE}:\s*|[:.]{US_VENUE}$| US( EQUITY
 FOREIGN_VENUE_PATTERN = re.compile(
     r"TSXV?|TSE|LSE|ASX|XETRA?|IBIS|EURONEXT.*|SIX|HKEX|SEHK|NSE|BSE"
 )
-TICKER_PATTERN = re.compile(r"[A-Z]{1,6}([./ -][A-Z])?")
+TICKER_PATTERN = re.compile(r"[A-Z]{1,5}([./ -][A-Z])?")
 SHARE_CLASS_LETTERS = ("A", "B", "C")
 
 TEXT_RULES = (

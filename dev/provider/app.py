@@ -6,10 +6,11 @@ from starlette.exceptions import HTTPException
 
 from dev.provider import calendar_routes, documents, research_routes
 from dev.provider.calendar import SampleCalendar
+from dev.provider.calls import routes as call_routes
 from dev.provider.dependencies import check_api_key
 from quarterbell.core.clock import Clock
 
-AUTHENTICATED_ROUTERS = (calendar_routes.router, research_routes.router)
+AUTHENTICATED_ROUTERS = (calendar_routes.router, research_routes.router, call_routes.router)
 
 
 def create_provider_app(api_key: str, clock: Clock) -> FastAPI:

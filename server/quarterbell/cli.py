@@ -17,11 +17,13 @@ from quarterbell.core.migrations import upgrade_database
 from quarterbell.core.runtime import Runtime, get_process_runtime
 from quarterbell.market_data.client import open_provider
 from quarterbell.settings import DatabaseSettings
+from quarterbell.summaries.command import summarize_files
 from quarterbell.sync.context import SyncError
 from quarterbell.sync.resources import RESOURCES
 from quarterbell.sync.runner import SyncResult, run_sync
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command("summarize")(summarize_files)
 
 
 @contextmanager

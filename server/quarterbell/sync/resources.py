@@ -7,6 +7,7 @@ from quarterbell.filings.sync import sync_filings
 from quarterbell.quotes.sync import sync_quotes
 from quarterbell.ratings.sync import sync_ratings
 from quarterbell.sync.runner import Resource
+from quarterbell.transcripts.sync import sync_transcripts
 
 RESOURCES = {
     resource.name: resource
@@ -18,5 +19,6 @@ RESOURCES = {
         Resource("ratings", sync_ratings),
         Resource("dividends", sync_dividends),
         Resource("filings", sync_filings),
+        Resource("transcripts", sync_transcripts),
     )
 }

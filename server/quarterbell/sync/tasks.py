@@ -47,6 +47,7 @@ def build_beat_entry(
 BEAT_SCHEDULE = {
     "sync-companies": build_beat_entry("companies", crontab(minute=0, hour=2)),
     "sync-dividends": build_beat_entry("dividends", crontab(minute=0, hour=3)),
+    "sync-transcripts": build_beat_entry("transcripts", crontab(minute=0, hour=4)),
     "sync-earnings": build_beat_entry("earnings", crontab(minute=0, hour="5,12,21")),
     "poll-actuals": build_beat_entry(
         "actuals", crontab(minute="*/5", hour="6-9,16-19"), expiry_seconds=300

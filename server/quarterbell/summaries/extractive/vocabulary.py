@@ -51,7 +51,8 @@ METRIC_PATTERNS = {
         ((net|operating)\s)?(revenues?|sales)\b
         (?!\s(from|in\s(?!the\s(\w+\squarter|quarter|range)|q\d|20)
         |to\s(the|our)|per\b|team|force|mix|price))
-        | \bnet\sinterest\sincome\b | \d\s[mb]illion\s(in|of)\s(total\s|net\s)?(revenues?|sales)\b"""
+        | \bnet\sinterest\sincome\b
+        | \d\s[mb]illion\s(in|of)\s(total\s|net\s)?(revenues?|sales)\b"""
     ),
     "segment_revenue": compile_pattern(r"(?<!of\s)\b(revenues?|sales|premiums?)\b"),
     "comparable_sales": compile_pattern(

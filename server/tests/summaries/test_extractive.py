@@ -74,9 +74,15 @@ def test_filler_and_commentary_are_trimmed():
     assert text == "Free cash flow was $512 million."
 
 
+def test_guidance_equal_to_the_result_is_not_a_repeat():
+    lines = summarize_after_headline(build_segment("We expect adjusted EPS of $1.46 next quarter."))
+
+    assert [section for section, _ in lines] == [SummarySection.GUIDANCE]
+
+
 def test_summary_stays_within_the_word_budget():
     padding = "across every store and warehouse that we own " * 5
-    remarks = " ".join(f"Gross margin {padding}was {value}%." for value in range(20, 60))
+    remarks = " ".join(f"Earnings per share {padding}were $1.{cents}." for cents in range(10, 50))
 
     lines = ExtractiveSummarizer().summarize([build_segment(remarks)])
 

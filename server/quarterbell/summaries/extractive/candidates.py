@@ -78,7 +78,7 @@ def _build_candidate(segments: list[TranscriptSegment], sentence: Passage) -> Ca
 
 def _is_self_contained(text: str) -> bool:
     # A stated range of earnings per share is clear whatever it refers back to.
-    is_earnings_range = vocabulary.EARNINGS_GUIDANCE_RANGE.search(text)
+    is_earnings_range = bool(vocabulary.EARNINGS_GUIDANCE_RANGE.search(text))
     return (
         MIN_WORD_COUNT <= len(text.split()) <= MAX_WORD_COUNT
         and bool(vocabulary.FINITE_VERB.search(text))

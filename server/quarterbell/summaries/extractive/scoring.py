@@ -9,6 +9,11 @@ from quarterbell.summaries.schemas import SummarySection
 # Speakers give company totals first, then segments, so later mentions of a metric matter less.
 MENTION_DECAY = {"earnings_per_share": 0.1, "revenue": 0.2}
 DEFAULT_MENTION_DECAY = 0.15
+# The score of a line that reports no metric.
+BASE_SCORE = 0.4
+KEYWORD_SCORE = 0.4
+FIGURE_SCORE = 0.7
+
 SECONDARY_METRIC_FACTOR = 0.5
 OPENING_WORD_COUNT = 12
 PASSING_MENTION_FACTOR = 0.6
@@ -56,8 +61,7 @@ def _score_wording(candidate: Candidate) -> float:
     is_risk = candidate.section is SummarySection.RISKS
     pattern = vocabulary.RISK_CAUSE if is_risk else vocabulary.BUSINESS_EVENT
     keyword_count = min(len(pattern.findall(candidate.text)), 2)
-    is_quantified = bool(vocabulary.QUANTITY.search(candidate.text))
-    return 0.4 + 0.4 * keyword_count + 0.7 * is_quantified
+    return BASE_SCORE + KEYWORD_SCORE * keyword_count + FIGURE_SCORE * bool(candidate.figures)
 
 
 def _get_context_factor(candidate: Candidate) -> float:

@@ -20,7 +20,7 @@ MAX_LINE_COUNTS = {
 MIN_FURTHER_LINE_SCORES = {
     SummarySection.FINANCIALS: 2.5,
     SummarySection.GUIDANCE: 2.5,
-    SummarySection.HIGHLIGHTS: 2.0,
+    SummarySection.HIGHLIGHTS: 1.8,
     SummarySection.RISKS: 1.1,
 }
 # Added to each line's word count, so that very short lines do not win on length alone.
@@ -79,7 +79,9 @@ def _can_add(candidate: Candidate, score: float, selection: list[Candidate]) -> 
 
 def _is_repetition(candidate: Candidate, selection: list[Candidate]) -> bool:
     if "earnings_per_share" in candidate.metrics:
-        selected_text = " ".join(line.text for line in selection)
+        selected_text = " ".join(
+            line.text for line in selection if line.section is candidate.section
+        )
         return all(amount in selected_text for amount in PER_SHARE_AMOUNT.findall(candidate.text))
     if candidate.figures:
         return _get_new_figure_share(candidate, selection) < MIN_NEW_FIGURE_SHARE

@@ -34,7 +34,7 @@ LEADING_FILLER = compile_pattern(
     | (i|we)(\sam|\sare|'m|'re|\swere|\swas)\s(\w+\s)?(pleased|happy|proud|excited|delighted)\sto\s
       (report|announce|say|share)\sthat,?\s
     | (turning|moving|looking|taking\sa\slook|switching|shifting)\s[^,$%]{0,30}
-      (results|highlights|statement|sheet|cash\sflow|guidance|outlook|financials|quarter|p&l)
+      (results|highlights|statement|sheet|cash\sflow|guidance|outlook|financials|quarter|p&l|businesses)
       [^,\d]{0,20}(,\s(where\s)?|\swhere\s)
     | (on\sthe\s(bottom\sline|top\sline|earnings\sside)|as\sannounced|with\sregards?\sto\sshare
       |in\s(this\smorning's|today's))[^,\d]{0,25},\s

@@ -7,7 +7,9 @@ from quarterbell.summaries.summarizer import Passage
 from quarterbell.transcripts.schemas import TranscriptSegment
 from quarterbell.transcripts.segments import list_management_indexes
 
-BOUNDARY_PATTERN = re.compile(r"""\n|(?<=[.?!]) (?=["“]?[A-Z0-9$])|(?<=[.?!]["”]) (?=[A-Z])""")
+BOUNDARY_PATTERN = re.compile(
+    r"""\n|(?<=[.?!]) (?=["“]?[A-Z0-9$])|(?<=[.?!]["”]) (?=[A-Z])|; |(?<=as follows): """
+)
 ABBREVIATION_PATTERN = re.compile(r"(?<![\w&])(?:[A-Z]|Mr|Mrs|Ms|Dr|Inc|Corp|Co|Ltd|No|St|vs)\.$")
 DISCLAIMER_PATTERN = re.compile(
     r"forward.looking|safe harbor|differ materially|materially differ|risks and uncertainties"

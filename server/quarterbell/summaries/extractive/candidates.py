@@ -14,7 +14,14 @@ from quarterbell.transcripts.schemas import CallSection, TranscriptSegment
 
 MIN_WORD_COUNT = 4
 MAX_WORD_COUNT = 60
-HIGHLIGHT_METRICS = {"segment_revenue", "orders", "operations", "dividend", "repurchases"}
+HIGHLIGHT_METRICS = {
+    "segment_revenue",
+    "orders",
+    "operations",
+    "savings",
+    "dividend",
+    "repurchases",
+}
 YEAR_PATTERN = re.compile(r"\b(19|20)\d\d\b")
 TRANSCRIBER_NOTE_PATTERN = re.compile(r" ?\[[^\]]*\]")
 
@@ -134,13 +141,14 @@ def _classify_statement(text: str, metrics: frozenset[str]) -> SummarySection | 
         return SummarySection.FINANCIALS
     if metrics or vocabulary.BUSINESS_EVENT.search(text):
         return SummarySection.HIGHLIGHTS
-    return None
+    is_reported_amount = "$" in text and vocabulary.PAST_TENSE.search(text)
+    return SummarySection.FINANCIALS if is_reported_amount else None
 
 
 def _has_partial_scope(text: str) -> bool:
     subject = vocabulary.QUANTITY.split(text, maxsplit=1)[0]
     return bool(
-        vocabulary.PARTIAL_SCOPE.search(subject) or vocabulary.NAMED_UNIT_OPENING.match(subject)
+        vocabulary.PARTIAL_SCOPE.search(subject) or vocabulary.NAMED_UNIT_SUBJECT.search(subject)
     )
 
 

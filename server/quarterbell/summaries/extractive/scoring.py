@@ -8,8 +8,9 @@ from quarterbell.summaries.schemas import SummarySection
 
 # Speakers give company totals first, then segments, so later mentions of a metric matter less.
 MENTION_DECAY = {"earnings_per_share": 0.1, "revenue": 0.2}
-DEFAULT_MENTION_DECAY = 0.15
+DEFAULT_MENTION_DECAY = 0.3
 # The score of a line that reports no metric.
+OTHER_RESULT_SCORE = 0.6
 BASE_SCORE = 0.4
 KEYWORD_SCORE = 0.4
 FIGURE_SCORE = 0.7
@@ -22,7 +23,7 @@ MAX_COUNTED_FIGURES = 4
 ANSWER_FACTOR = 0.3
 ATTRIBUTION_FACTOR = 0.4
 PARTIAL_SCOPE_FACTOR = 0.6
-LONGER_PERIOD_FACTOR = 0.5
+OTHER_PERIOD_FACTOR = 0.5
 COMPANY_SCOPE_FACTOR = 1.2
 DOLLAR_AMOUNT_FACTOR = 1.6
 GUIDANCE_RANGE_FACTOR = 1.5
@@ -58,6 +59,8 @@ def _get_opening(candidate: Candidate) -> str:
 
 
 def _score_wording(candidate: Candidate) -> float:
+    if candidate.section is SummarySection.FINANCIALS:
+        return OTHER_RESULT_SCORE
     is_risk = candidate.section is SummarySection.RISKS
     pattern = vocabulary.RISK_CAUSE if is_risk else vocabulary.BUSINESS_EVENT
     keyword_count = min(len(pattern.findall(candidate.text)), 2)
@@ -74,8 +77,8 @@ def _get_context_factor(candidate: Candidate) -> float:
         factor *= ATTRIBUTION_FACTOR
     if vocabulary.PARTIAL_SCOPE.search(opening):
         factor *= PARTIAL_SCOPE_FACTOR
-    if vocabulary.LONGER_PERIOD.search(text):
-        factor *= LONGER_PERIOD_FACTOR
+    if vocabulary.OTHER_PERIOD.search(text):
+        factor *= OTHER_PERIOD_FACTOR
     if vocabulary.COMPANY_SCOPE.search(text):
         factor *= COMPANY_SCOPE_FACTOR
     if "$" in text:

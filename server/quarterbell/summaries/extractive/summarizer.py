@@ -4,7 +4,7 @@ import re
 
 from quarterbell.summaries.extractive.candidates import Candidate, list_candidates
 from quarterbell.summaries.extractive.scoring import score_candidates
-from quarterbell.summaries.extractive.vocabulary import PER_SHARE_AMOUNT
+from quarterbell.summaries.extractive.vocabulary import EXPLICIT_SUBJECT, PER_SHARE_AMOUNT
 from quarterbell.summaries.schemas import SummaryAuthorship, SummarySection
 from quarterbell.summaries.summarizer import SummarizerError, SummaryLine
 from quarterbell.transcripts.schemas import TranscriptSegment
@@ -12,7 +12,7 @@ from quarterbell.transcripts.schemas import TranscriptSegment
 WORD_BUDGET = 300
 MAX_LINE_COUNTS = {
     SummarySection.FINANCIALS: 8,
-    SummarySection.GUIDANCE: 6,
+    SummarySection.GUIDANCE: 7,
     SummarySection.HIGHLIGHTS: 5,
     SummarySection.RISKS: 2,
 }
@@ -25,9 +25,10 @@ MIN_FURTHER_LINE_SCORES = {
 }
 # Added to each line's word count, so that very short lines do not win on length alone.
 LINE_COST = 10
-REPEATED_TOPIC_FACTOR = 0.75
+REPEATED_TOPIC_FACTOR = 0.6
 MIN_NEW_FIGURE_SHARE = 0.4
 MAX_WORD_OVERLAP = 0.6
+MAX_HEADLINE_WORD_COUNT = 32
 HEADLINE_METRICS = {"revenue", "earnings_per_share"}
 
 
@@ -83,12 +84,24 @@ def _is_repetition(candidate: Candidate, selection: list[Candidate]) -> bool:
             line.text for line in selection if line.section is candidate.section
         )
         return all(amount in selected_text for amount in PER_SHARE_AMOUNT.findall(candidate.text))
+    if _is_second_unattributed_rate(candidate, selection):
+        return True
     if candidate.figures:
         return _get_new_figure_share(candidate, selection) < MIN_NEW_FIGURE_SHARE
     words = _extract_content_words(candidate.text)
     return any(
         len(words & _extract_content_words(line.text)) >= MAX_WORD_OVERLAP * len(words)
         for line in selection
+    )
+
+
+def _is_second_unattributed_rate(candidate: Candidate, selection: list[Candidate]) -> bool:
+    """A further growth rate of a selected metric is usually that of an unnamed segment."""
+    return (
+        candidate.section is SummarySection.FINANCIALS
+        and "$" not in candidate.text
+        and not EXPLICIT_SUBJECT.search(candidate.text)
+        and any(candidate.topics and candidate.topics <= line.topics for line in selection)
     )
 
 
@@ -114,7 +127,9 @@ def _select_headline(selection: list[Candidate], scores: dict[Candidate, float])
         selection,
         key=lambda candidate: (
             candidate.section is SummarySection.FINANCIALS,
+            candidate.word_count <= MAX_HEADLINE_WORD_COUNT,
             len(candidate.metrics & HEADLINE_METRICS),
+            " also " not in candidate.text,
             scores[candidate] / (candidate.word_count + LINE_COST),
         ),
     )

@@ -20,7 +20,8 @@ LEADING_FILLER = compile_pattern(
       |specifically|therefore|accordingly|consequently|that\ssaid|in\s(summary|closing|total|short)
       |as\sa\s(result|reminder)|all\sin(\sall)?|to\s(summarize|recap|sum\sup)|as\ssuch|look|today
       |you\sknow|i\smean|at\sthe\ssame\stime
-      |for\sexample|first\sof\sall|on\sthat\snote|by\sthe\snumbers|in\scombination|as\sexamples|yesterday|as\sexpected|net|clearly|all\stold),\s
+      |for\sexample|as\san\sexample|to\slevel\sset
+      |first\sof\sall|on\sthat\snote|by\sthe\snumbers|in\scombination|as\sexamples|yesterday|as\sexpected|net|clearly|all\stold),\s
     | (as\s(i|we|you|[a-z]+)\s[^,\d]{0,20}(mention|not|said|say|discuss|highlight|indicat|see|saw
       |know|shar|recall|heard|stat|outlin|announc)|as\s(shown|noted|mentioned|previously|detailed)
       |(with|given|despite|based\son|putting|taking|considering|against|because\sof|in\slight\sof)
@@ -34,7 +35,8 @@ LEADING_FILLER = compile_pattern(
     | (i|we)(\sam|\sare|'m|'re|\swere|\swas)\s(\w+\s)?(pleased|happy|proud|excited|delighted)\sto\s
       (report|announce|say|share)\sthat,?\s
     | (turning|moving|looking|taking\sa\slook|switching|shifting)\s[^,$%]{0,30}
-      (results|highlights|statement|sheet|cash\sflow|guidance|outlook|financials|quarter|p&l|businesses)
+      (results|highlights|statement|sheet|cash\sflow|guidance|outlook|financials|quarter|p&l|businesses
+      |performance)
       [^,\d]{0,20}(,\s(where\s)?|\swhere\s)
     | (on\sthe\s(bottom\sline|top\sline|earnings\sside)|as\sannounced|with\sregards?\sto\sshare
       |in\s(this\smorning's|today's))[^,\d]{0,25},\s

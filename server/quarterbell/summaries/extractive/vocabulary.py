@@ -9,7 +9,9 @@ def compile_pattern(source: str) -> re.Pattern[str]:
 
 QUANTITY = compile_pattern(r"[$€£]\s?\d|\d\s?(%|percent|million|billion|basis\spoints)|\d,\d{3}")
 RANGE = compile_pattern(r"\d(%|\s[mb]illion)?(\sto\s|\sand\s|-)(\w+[\s-])?\$?\d")
-PER_SHARE_AMOUNT = compile_pattern(r"\$\d{1,3}\.\d\d(?!\d|\s?(?:m|b|tr)illion)")
+PER_SHARE_AMOUNT = compile_pattern(
+    r"\$\d{1,3}\.\d\d(?!\d|\s?(?:m|b|tr)illion)|\$\d+(?=\s(?:a|per)\sshare)"
+)
 FINITE_VERB = compile_pattern(
     r"""\b(is|are|was|were|has|have|had|will|would|should|could|may|can|\w+'(re|ve|ll)|rose|fell|grew
     |came|saw|paid|bought|spent|took|made|won|sold|drove|led|set|hit|stood|stands?|brings?|brought
@@ -34,17 +36,19 @@ METRIC_WEIGHTS = {
     "cash_flow": 3.0,
     "capital_spending": 3.0,
     "margin": 2.5,
+    "savings": 2.5,
     "balance_sheet": 2.0,
 }
 METRIC_PATTERNS = {
     "earnings_per_share": compile_pattern(
-        r"""\b(eps|a?ffo|funds\sfrom\soperations)\b
+        r"""\b(d?eps|a?ffo|funds\sfrom\soperations)\b
         | \b(earnings|income|loss|earned|profit)\b.{0,90}\b(per|a)\s(\w+\s){0,2}share\b
         | \bearnings\b[^$]{0,40}\$\d+\.\d\d(?!\d|\s?[mb]illion)"""
     ),
     # Revenue that only a period or a company-wide word qualifies. Any other is a segment's.
     "revenue": compile_pattern(
-        r"""(^|,\s|\b(total|consolidated|company.?(wide|'s)?|overall|quarter(ly)?|q[1-4]|year|20\d\d
+        r"""(^|,\s|(?<!%\sof\s)\b
+        (total|consolidated|company.?(wide|'s)?|overall|quarter(ly)?|q[1-4]|year|20\d\d
         |'\d\d
         |our|record|reported|delivered|generated|achieved|posted|expects?|anticipates?|for|and|with
         |gaap|adjusted|that|as|project|sale)\s)
@@ -69,6 +73,7 @@ METRIC_PATTERNS = {
     ),
     "cash_flow": compile_pattern(r"\bcash\s(flows?|from\soperat|provided)"),
     "capital_spending": compile_pattern(r"\b(capex|capital\s(expenditure|spend))"),
+    "savings": compile_pattern(r"\b(savings|synergies|run.rate\sbenefits?|cost\sreductions?)\b"),
     "margin": compile_pattern(r"\bmargins?\b"),
     "balance_sheet": compile_pattern(
         r"\b(book\svalue|liquidity|inventories|leverage\sratio|net\sdebt|return\son)\b"
@@ -79,10 +84,18 @@ COMPANY_SCOPE = compile_pattern(r"\b(total|consolidated|company|record|quarter|q
 PARTIAL_SCOPE = compile_pattern(
     r"\b(segments?|divisions?|business(es)?|regions?|category|americas?|europe|emea|asia|china)\b"
 )
+_PROPER_NAME = (
+    r"(?!Slide|Page|Q\d|GAAP|EPS|EBIT|FY|US|U\.S|Jan|Feb|March|Apr|May|Ju|Aug|Sep|Oct|Nov|Dec)[A-Z]"
+)
 # An opening such as "In Refrigeration" or "Turning to Aerospace".
 NAMED_UNIT_OPENING = re.compile(
     r"(^|(?<=\. ))(In|At|Within|(Turning|Moving|Starting|Beginning) (\w+ ){0,2}(to|with))"
-    r" (our |the )?(?!Slide|Page|Q\d|GAAP|EPS|FY|Jan|Feb|March|Apr|May|Ju|Aug|Sep|Oct|Nov|Dec)[A-Z]"
+    rf" (our |the )?{_PROPER_NAME}"
+)
+# A subject such as "income in Mission Systems" or ", Material Handling net sales".
+NAMED_UNIT_SUBJECT = re.compile(
+    rf"{NAMED_UNIT_OPENING.pattern}| (in|at) {_PROPER_NAME}"
+    rf"| {_PROPER_NAME}[a-z]+'? (net |adjusted )?(sales|revenue|margin|operating|EBITDA)"
 )
 SEGMENT_INTRODUCTION = re.compile(rf"\b(segment|division)\b|{NAMED_UNIT_OPENING.pattern}")
 # Wording that says whose figure a line reports: the company's, or a named unit's.
@@ -95,8 +108,9 @@ ATTRIBUTION = compile_pattern(
     r"""\b(impact\w*|contribut\w+|headwinds?|tailwinds?|benefit\w*|accreti\w+|diluti\w+|added
     |charges?|offset|related\sto|attributable\sto\s(?!common|the\scompany)|accounted\sfor)\b"""
 )
-LONGER_PERIOD = compile_pattern(
-    r"\b(year.to.date|first\s(half|(six|nine|6|9)\smonths)|(last|past|trailing)\s\w+\s(months|years))"
+OTHER_PERIOD = compile_pattern(
+    r"""\b(year.to.date|first\s(half|(six|nine|6|9)\smonths)|(last|past|trailing)\s\w+\s(months|years)
+    |of\slast\syear\s(was|were))"""
 )
 
 OUTLOOK = compile_pattern(
@@ -105,15 +119,16 @@ OUTLOOK = compile_pattern(
     |we\s(\w+\s)?(project|estimate|plan|intend)|planning|targeting|on\s(our\s)?track\sto|believes?\sthat.*will\sbe|should\s(be|come|grow)
     |will\s(be|range)\s(in\sthe|between|approximately|about|around|up|down|from)
     |(raising|increasing|reaffirming|reiterating|narrowing|lowering|updating|maintaining|adjusting
-    |revising)\s(our|the)
+    |revising)\s(both\s)?(our|the)
     |projections?|to\sbe\s(in\s(the|a)\srange|between|\$)
+    |believe\s[^,]{0,40}will\sbe
     |we\ssee\s20\d\d|expectation\s(is|for)|expected\sto)\b"""
 )
 FORWARD_VERB = compile_pattern(
     r"\b(expect(s|ing)?|anticipat(e|es|ing)|will|should|to\sbe|plan|(is|are)\s(\w+\s)?\w+ed\sto)\b"
 )
 PAST_TENSE = compile_pattern(
-    r"\b(was|were|came|grew|rose|fell|delivered|reported|achieved|generated|recorded|outperformed)\b"
+    r"\b(was|were|came|grew|rose|fell|delivered|reported|achieved|generated|recorded|outperformed|made)\b"
 )
 
 RISK_CAUSE = compile_pattern(
@@ -135,7 +150,7 @@ REASSURANCE = compile_pattern(
 )
 BUSINESS_EVENT = compile_pattern(
     r"""\b(acqui(red|re|sitions?)|launch(ed)?|opened|signed|won|awarded|partnership|agreement|record
-    |market\sshare|divest\w+|new\s(products?|stores|customers|contracts?)|approv(ed|al)|savings
+    |market\sshare|divest\w+|new\s(products?|stores|customers|contracts?)|approv(ed|al)
     |all.time\shigh|announced|completed|expanded|introduced)\b"""
 )
 
@@ -147,14 +162,15 @@ CONTEXT_DEPENDENCE = compile_pattern(
       |here|of\s(that|this|which)|the\s(\w+\s)?(increase|decrease|decline|improvement|change|growth|rest
       |remainder|balance\s(?!sheet)|latter|former|other|difference|reduction))\b
     | \b(this|that|these|those|the|basis,)\s(segment|business|division|region|market|area|group)\b
+    | \bthat\s(total|amount|number|figure)\b | \bof\sthat, | :\sfirst\b
     | ^(segment|where|like|one,|two,|three,|just\sto|in\sother\swords|to\spause)(?!\w)
     | ^(our\s|the\s)?(previous|prior)\s
     | ^([^,]{0,25},\s)?(as|while|although|because|if|when)\s[^,]*$ | \bwas\sdriven\sby\D*$
-    | ^.{0,50}\b(these|those)\s(?!results)\w+ | \b(kind\sof|sort\sof|you)\b | \s--\s"""
+    | ^.{0,70}\b(these|those)\s(?!results)\w+ | \b(kind\sof|sort\sof|you)\b | \s--\s"""
 )
 CALL_PROCEDURE = compile_pattern(
     r"""\b(slides?|page|chart|thank|thanks|let\sme|let's|i'll|i\swill|i'd|turn\sthe\scall|questions?|i\smean
-    |diversity|foundation\shas|donat\w+|excuse\sme|sorry|probably|we've\sgot
+    |keep\sin\smind|as\sfollows|diversity|foundation\shas|donat\w+|excuse\sme|sorry|probably|we've\sgot
     |you\sknow|inaudible|indecipherable|technical\sissues)\b | \? | \.\.\."""
 )
 EARNINGS_GUIDANCE_RANGE = compile_pattern(

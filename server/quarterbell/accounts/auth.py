@@ -1,7 +1,8 @@
 """Session tokens and the dependencies that identify the caller."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -9,7 +10,7 @@ from uuid import UUID
 import jwt
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from quarterbell.accounts.hashing import compute_keyed_hash
@@ -19,11 +20,6 @@ from quarterbell.core.runtime import Runtime, RuntimeDependency
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"
-
-_SELECT_SESSION_USER = select(AuthSession.user_id).where(
-    AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now")
-)
-_LOCK_ACCOUNT = select(Account.id).where(Account.id == bindparam("user_id")).with_for_update()
 
 
 class UnauthorizedError(ApiError):
@@ -53,32 +49,65 @@ def issue_token(runtime: Runtime, session: Session, user_id: UUID) -> str:
     return jwt.encode({"sid": str(auth_session.id)}, _get_signing_key(runtime), TOKEN_ALGORITHM)
 
 
-def authenticate_token(runtime: Runtime, token: str) -> Caller:
+def _decode_session_id(runtime: Runtime, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, _get_signing_key(runtime), [TOKEN_ALGORITHM])
+        return UUID(jwt.decode(token, _get_signing_key(runtime), [TOKEN_ALGORITHM])["sid"])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
-    session_id = UUID(claims["sid"])
-    with runtime.engine.connect() as connection:
-        user_id = connection.scalar(
-            _SELECT_SESSION_USER, {"session_id": session_id, "now": runtime.clock()}
-        )
-    if user_id is None:
+
+
+def _select_valid_sessions(session_ids: Collection[UUID], now: datetime) -> Select[UUID, UUID]:
+    return select(AuthSession.id, AuthSession.user_id).where(
+        AuthSession.id.in_(session_ids), AuthSession.expires_at > now
+    )
+
+
+def authenticate_token(runtime: Runtime, token: str) -> Caller:
+    session_id = _decode_session_id(runtime, token)
+    with runtime.sessions() as session:
+        row = session.execute(_select_valid_sessions([session_id], runtime.clock())).first()
+    if row is None:
         raise UnauthorizedError
-    return Caller(user_id, session_id)
+    return Caller(row.user_id, session_id)
 
 
 def lock_account(session: Session, user_id: UUID) -> None:
     """Serialize this transaction with the user's other writes and with account deletion."""
-    if session.scalar(_LOCK_ACCOUNT, {"user_id": user_id}) is None:
+    if session.scalar(select(Account.id).where(Account.id == user_id).with_for_update()) is None:
         raise UnauthorizedError
 
 
+def lock_session_accounts(
+    session: Session, session_ids: Collection[UUID], now: datetime
+) -> dict[UUID, UUID]:
+    """Lock the accounts of the valid `session_ids`, and map those ids to user ids."""
+    rows = session.execute(
+        _select_valid_sessions(session_ids, now)
+        .join(Account)
+        # A fixed lock order prevents a deadlock between two batches.
+        .order_by(Account.id)
+        .with_for_update(of=Account)
+    )
+    return {row.id: row.user_id for row in rows}
+
+
+BearerDependency = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def _require_session_id(runtime: RuntimeDependency, credentials: BearerDependency) -> UUID:
+    if credentials is None:
+        raise UnauthorizedError
+    return _decode_session_id(runtime, credentials.credentials)
+
+
+# Checks only the signature. Pass the id to `lock_session_accounts`, which checks revocation.
+SessionIdDependency = Annotated[UUID, Depends(_require_session_id)]
+
+
 def _get_optional_caller(
-    runtime: RuntimeDependency,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
+    runtime: RuntimeDependency, credentials: BearerDependency
 ) -> Caller | None:
     return authenticate_token(runtime, credentials.credentials) if credentials else None
 

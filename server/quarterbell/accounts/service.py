@@ -10,7 +10,7 @@ from quarterbell.accounts.models import Account, AuthSession, SignInCode
 from quarterbell.accounts.schemas import User
 from quarterbell.core.runtime import Runtime
 from quarterbell.subscriptions.models import Subscription
-from quarterbell.votes.tally_writes import delete_user_votes, publish_tally_change
+from quarterbell.votes.tally_writes import delete_user_votes, publish_tally_changes
 
 
 def get_user(runtime: Runtime, user_id: UUID) -> User:
@@ -36,7 +36,7 @@ def revoke_session(runtime: Runtime, caller: Caller) -> None:
     with runtime.sessions.begin() as session:
         session.execute(delete(AuthSession).where(AuthSession.id == caller.session_id))
     publish_account_change(
-        runtime, caller.user_id, AccountChange.SESSION_REVOKED, caller.session_id
+        runtime, [caller.user_id], AccountChange.SESSION_REVOKED, caller.session_id
     )
 
 
@@ -46,9 +46,8 @@ def delete_user(runtime: Runtime, user_id: UUID) -> None:
         lock_account(session, user_id)
         event_ids = delete_user_votes(session, user_id)
         session.execute(delete(Account).where(Account.id == user_id))
-    publish_account_change(runtime, user_id, AccountChange.SESSION_REVOKED)
-    for event_id in event_ids:
-        publish_tally_change(runtime, event_id)
+    publish_account_change(runtime, [user_id], AccountChange.SESSION_REVOKED)
+    publish_tally_changes(runtime, event_ids)
 
 
 def delete_expired_credentials(runtime: Runtime) -> None:

@@ -41,7 +41,7 @@ def update_alerts(runtime: Runtime, user_id: UUID, edits: AlertEdits) -> AlertSt
             session.execute(insert(Alert).values(rows).on_conflict_do_nothing())
         state = _load_state(session, user_id)
     if state != previous_state:
-        publish_account_change(runtime, user_id, AccountChange.ALERTS)
+        publish_account_change(runtime, [user_id], AccountChange.ALERTS)
     state.rejected = [
         RejectedSymbol(symbol=spelling, reason=RejectionReason.UNKNOWN_SYMBOL)
         for spelling in edits.additions

@@ -47,7 +47,7 @@ def update_favorites(runtime: Runtime, user_id: UUID, edits: FavoriteEdits) -> F
         _store_additions(session, user_id, accepted, runtime.clock())
         items = _load_items(session, user_id)
     if items != previous_items:
-        publish_account_change(runtime, user_id, AccountChange.FAVORITES)
+        publish_account_change(runtime, [user_id], AccountChange.FAVORITES)
     return FavoriteList(items=items, rejected=rejected)
 
 

@@ -1,29 +1,35 @@
 """Routes published updates to the connections of this process."""
 
 import asyncio
+from uuid import UUID
 
 import structlog
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.exc import SQLAlchemyError
 
-from quarterbell.accounts.changes import AccountChange, AccountUpdate, build_account_topic
+from quarterbell.accounts.changes import ACCOUNTS_TOPIC, AccountChange, AccountUpdate
 from quarterbell.core.publisher import LiveUpdate
 from quarterbell.core.runtime import Runtime
 from quarterbell.live.connection import Connection, encode_message
 from quarterbell.live.schemas import (
     EARNINGS_TOPIC,
+    TALLY_TOPIC_PREFIX,
     CloseCode,
     LiveAccountChange,
     LiveEarnings,
     LiveTally,
 )
-from quarterbell.votes.service import load_tally_views
-from quarterbell.votes.tally_writes import TALLY_TOPIC_PREFIX
+from quarterbell.votes.tallies import load_tally_views
+from quarterbell.votes.tally_writes import TALLIES_TOPIC, TalliesUpdate
 
 logger = structlog.get_logger()
 
 # The votes of one interval cost one database read and one message per viewer.
 TALLY_INTERVAL_SECONDS = 0.25
+
+
+def _build_account_topic(user_id: UUID) -> str:
+    return f"account:{user_id}"
 
 
 class Hub:
@@ -39,12 +45,12 @@ class Hub:
     def add_connection(self, connection: Connection) -> None:
         self._connections.add(connection)
         if connection.user_id:
-            self._add_subscriber(connection, build_account_topic(connection.user_id))
+            self._add_subscriber(connection, _build_account_topic(connection.user_id))
 
     def remove_connection(self, connection: Connection) -> None:
         self._connections.discard(connection)
         if connection.user_id:
-            self._remove_subscriber(connection, build_account_topic(connection.user_id))
+            self._remove_subscriber(connection, _build_account_topic(connection.user_id))
         for topic in connection.topics:
             self._remove_subscriber(connection, topic)
 
@@ -66,10 +72,11 @@ class Hub:
     def dispatch_update(self, update: LiveUpdate) -> None:
         if update.topic == EARNINGS_TOPIC:
             self._send_earnings(LiveEarnings.model_validate(update.data))
-        elif update.topic.startswith(TALLY_TOPIC_PREFIX):
-            self._mark_tally_stale(update.topic)
-        elif update.topic in self._subscribers:
-            self._send_account_change(update.topic, AccountUpdate.model_validate(update.data))
+        elif update.topic == TALLIES_TOPIC:
+            for event_id in TalliesUpdate.model_validate(update.data).event_ids:
+                self._mark_tally_stale(TALLY_TOPIC_PREFIX + event_id)
+        elif update.topic == ACCOUNTS_TOPIC:
+            self._send_account_change(AccountUpdate.model_validate(update.data))
 
     async def send_tallies_forever(self) -> None:
         while True:
@@ -106,13 +113,14 @@ class Hub:
         for item in message.items:
             self._mark_tally_stale(TALLY_TOPIC_PREFIX + item.id)
 
-    def _send_account_change(self, topic: str, update: AccountUpdate) -> None:
+    def _send_account_change(self, update: AccountUpdate) -> None:
         text = encode_message(LiveAccountChange(change=update.change))
-        for connection in self._subscribers[topic]:
-            if update.session_id in (None, connection.session_id):
-                connection.send(text)
-                if update.change is AccountChange.SESSION_REVOKED:
-                    connection.close(CloseCode.UNAUTHORIZED)
+        for user_id in update.user_ids:
+            for connection in self._subscribers.get(_build_account_topic(user_id), ()):
+                if update.session_id in (None, connection.session_id):
+                    connection.send(text)
+                    if update.change is AccountChange.SESSION_REVOKED:
+                        connection.close(CloseCode.UNAUTHORIZED)
 
     async def _send_tallies(self, topics: set[str]) -> None:
         viewers_by_event = {

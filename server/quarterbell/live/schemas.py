@@ -9,9 +9,9 @@ from quarterbell.accounts.changes import AccountChange
 from quarterbell.core.schemas import ApiModel
 from quarterbell.earnings.schemas import CalendarItem
 from quarterbell.votes.schemas import EVENT_ID_PATTERN, Tally
-from quarterbell.votes.tally_writes import TALLY_TOPIC_PREFIX
 
 EARNINGS_TOPIC = "earnings"
+TALLY_TOPIC_PREFIX = "tally:"
 
 
 class CloseCode(IntEnum):

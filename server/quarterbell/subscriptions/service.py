@@ -91,8 +91,8 @@ def _record_purchase(
         subscription.user_id != previous_owner_id
         or (subscription.expires_at, subscription.grace_expires_at) != previous_expiry
     ):
-        for user_id in filter(None, {previous_owner_id, subscription.user_id}):
-            publish_account_change(runtime, user_id, AccountChange.PREMIUM)
+        owner_ids = set(filter(None, (previous_owner_id, subscription.user_id)))
+        publish_account_change(runtime, owner_ids, AccountChange.PREMIUM)
 
 
 def _lock_subscription(session: Session, store: Store, purchase: Purchase) -> Subscription:

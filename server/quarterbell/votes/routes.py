@@ -1,11 +1,21 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import partial
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from anyio import create_task_group
+from fastapi import APIRouter, FastAPI, Path, Request
 
-from quarterbell.accounts.auth import CallerDependency, OptionalCallerDependency
+from quarterbell.accounts.auth import (
+    CallerDependency,
+    OptionalCallerDependency,
+    SessionIdDependency,
+)
 from quarterbell.core.pagination import MAX_PAGE_SIZE, CursorParameter, LimitParameter, Page
 from quarterbell.core.runtime import RuntimeDependency
-from quarterbell.votes import predictions, service
+from quarterbell.votes import predictions, tallies
+from quarterbell.votes.batcher import Batcher
+from quarterbell.votes.casting import Ballot, cast_votes
 from quarterbell.votes.schemas import (
     EVENT_ID_PATTERN,
     Prediction,
@@ -14,20 +24,28 @@ from quarterbell.votes.schemas import (
     VoteRequest,
 )
 
-router = APIRouter(tags=["votes"])
+
+@asynccontextmanager
+async def _run_vote_batcher(app: FastAPI) -> AsyncIterator[None]:
+    app.state.vote_batcher = Batcher(partial(cast_votes, app.state.runtime))
+    async with create_task_group() as tasks:
+        tasks.start_soon(app.state.vote_batcher.process_forever)
+        yield
+        tasks.cancel_scope.cancel()
+
+
+router = APIRouter(tags=["votes"], lifespan=_run_vote_batcher)
 
 EventIdParameter = Annotated[str, Path(alias="eventId", pattern=f"^{EVENT_ID_PATTERN}$")]
 
 
 @router.put("/votes/{eventId}")
-def cast_vote(
-    runtime: RuntimeDependency,
-    caller: CallerDependency,
-    event_id: EventIdParameter,
-    body: VoteRequest,
+async def cast_vote(
+    request: Request, session_id: SessionIdDependency, event_id: EventIdParameter, body: VoteRequest
 ) -> Tally:
     """Cast or change the caller's vote. Errors: 409 `voting_closed`, 404 `event_not_found`."""
-    return service.cast_vote(runtime, caller.user_id, event_id, body.choice)
+    batcher: Batcher[Ballot, Tally] = request.app.state.vote_batcher
+    return await batcher.submit_item(Ballot(session_id, event_id, body.choice))
 
 
 @router.get("/tallies/{eventId}")
@@ -35,7 +53,7 @@ def get_tally(
     runtime: RuntimeDependency, caller: OptionalCallerDependency, event_id: EventIdParameter
 ) -> Tally:
     """The bearer token is optional."""
-    return service.get_tally(runtime, caller.user_id if caller else None, event_id)
+    return tallies.get_tally(runtime, caller.user_id if caller else None, event_id)
 
 
 @router.get("/votes")

@@ -1,27 +1,17 @@
-"""Casts votes and reads tallies."""
+"""Reads tallies."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
 
-from quarterbell.accounts.auth import lock_account
-from quarterbell.accounts.changes import AccountChange, publish_account_change
-from quarterbell.core.errors import ApiError, NotFoundError
+from quarterbell.core.errors import NotFoundError
 from quarterbell.core.runtime import Runtime
 from quarterbell.earnings.models import EarningsEvent
 from quarterbell.votes.models import Vote, VoteChoice, VoteTally
-from quarterbell.votes.rules import build_tally, is_voting_closed
+from quarterbell.votes.rules import build_tally
 from quarterbell.votes.schemas import Tally
-from quarterbell.votes.tally_writes import publish_tally_change, store_vote
-
-_SELECT_EVENT_AND_CHOICE = (
-    select(EarningsEvent, Vote.choice)
-    .outerjoin(Vote, (Vote.event_id == EarningsEvent.id) & (Vote.user_id == bindparam("user_id")))
-    .where(EarningsEvent.id == bindparam("event_id"))
-)
 
 
 class EventNotFoundError(NotFoundError):
@@ -31,11 +21,6 @@ class EventNotFoundError(NotFoundError):
         super().__init__("No earnings event has the given eventId")
 
 
-class VotingClosedError(ApiError):
-    status = HTTPStatus.CONFLICT
-    code = "voting_closed"
-
-
 @dataclass(frozen=True)
 class TallyViews:
     """One event's tally as each kind of viewer sees it."""
@@ -43,25 +28,6 @@ class TallyViews:
     tally_by_choice: dict[VoteChoice | None, Tally]
     # A user without a vote has no entry.
     choice_by_user: dict[UUID | None, VoteChoice]
-
-
-def cast_vote(runtime: Runtime, user_id: UUID, event_id: str, choice: VoteChoice) -> Tally:
-    with runtime.sessions.begin() as session:
-        lock_account(session, user_id)
-        row = session.execute(
-            _SELECT_EVENT_AND_CHOICE, {"user_id": user_id, "event_id": event_id}
-        ).first()
-        if row is None:
-            raise EventNotFoundError
-        event, previous_choice = row
-        now = runtime.clock()
-        if is_voting_closed(event, now):
-            raise VotingClosedError(f"Voting on {event_id} has closed")
-        beat, miss = store_vote(session, user_id, event_id, choice, previous_choice, now)
-    if choice is not previous_choice:
-        publish_tally_change(runtime, event_id)
-        publish_account_change(runtime, user_id, AccountChange.VOTES)
-    return build_tally(event, beat, miss, choice, now)
 
 
 def get_tally(runtime: Runtime, user_id: UUID | None, event_id: str) -> Tally:

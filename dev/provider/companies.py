@@ -77,7 +77,7 @@ def _generate_company(index: str, member: dict[str, str]) -> SampleCompany:
     is_unprofitable = random.random() < (0.5 if industry == "Biotechnology" else 0.05)
     earnings_yield = random.uniform(0.007, 0.02) * (-0.4 if is_unprofitable else 1)
     fiscal_year_end_month, report_week = _choose_report_schedule(random, industry)
-    report_weekday = random.choices(range(5), weights=(8, 21, 27, 37, 7))[0]
+    report_weekday = random.choices(range(5), weights=(6, 19, 24, 46, 5))[0]
     return SampleCompany(
         symbol=symbol,
         issuer_symbol=issuer_symbol,
@@ -105,7 +105,7 @@ def _choose_report_schedule(random: Random, industry: str) -> tuple[int, int]:
         return 1, random.randint(3, 7)
     if random.random() < 0.04:
         return random.choice((2, 5, 8, 11)), random.randint(3, 7)
-    week = random.choices((2, 3, 4, 5, 6, 7, 8), weights=(2, 12, 35, 39, 6, 3, 3))[0]
+    week = random.choices((2, 3, 4, 5, 6, 7, 8), weights=(2, 11, 36, 41, 5, 3, 2))[0]
     return random.choices((12, 9, 6, 3), weights=(88, 5, 5, 2))[0], week
 
 

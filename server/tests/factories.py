@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from quarterbell.companies.models import Company
 from quarterbell.earnings.models import EarningsEvent, EventStatus, ReportSession
+from quarterbell.quotes.models import PriceHistory
 
 
 def store_row(runtime, row):
@@ -36,3 +37,9 @@ def create_event(runtime, symbol="CROX", date=date(2027, 2, 4), **overrides):
         "status": EventStatus.SCHEDULED,
     }
     return store_row(runtime, EarningsEvent(symbol=symbol, date=date, **fields | overrides))
+
+
+def create_price_history(runtime, closes_by_date, symbol="CROX"):
+    closes = list(closes_by_date.values())
+    dates = list(map(date.fromisoformat, closes_by_date))
+    return store_row(runtime, PriceHistory(symbol=symbol, dates=dates, closes=closes, highs=closes))

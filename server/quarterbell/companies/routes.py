@@ -27,6 +27,6 @@ def list_companies(
     )
 
 
-@router.get("/companies/{symbol}")
+@router.get("/companies/{symbol:symbol}")
 def get_company(runtime: RuntimeDependency, symbol: str) -> CompanyDetail:
     return service.get_company(runtime, symbol)

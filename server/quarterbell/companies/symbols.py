@@ -7,6 +7,7 @@ from typing import Annotated
 from pydantic import StringConstraints
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
+from starlette.convertors import StringConvertor, register_url_convertor
 
 from quarterbell.companies.models import Company
 from quarterbell.core.errors import NotFoundError
@@ -15,6 +16,15 @@ SYMBOL_PATTERN = r"^[A-Z0-9]{1,10}(\.[A-Z0-9]{1,4}){0,2}$"
 CanonicalSymbol = Annotated[str, StringConstraints(pattern=SYMBOL_PATTERN)]
 
 COMPACT_SYMBOL = func.replace(Company.symbol, ".", "")
+
+
+class _SymbolConvertor(StringConvertor):
+    """Matches `{symbol:symbol}` in a route path, including a share class such as `MOG/A`."""
+
+    regex = "[^/]+(?:/[A-Za-z])?"
+
+
+register_url_convertor("symbol", _SymbolConvertor())
 
 
 class CompanyNotFoundError(NotFoundError):

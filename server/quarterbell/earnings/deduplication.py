@@ -13,9 +13,12 @@ FIGURE_FIELDS = ("eps_estimate", "eps_actual", "revenue_estimate", "revenue_actu
 
 
 def is_same_period(row: EarningsRow, other: EarningsRow | EarningsEvent, window_days: int) -> bool:
-    """Compare the fiscal periods, provided that the dates are at most `window_days` apart."""
+    """Compare the fiscal periods, provided that the dates are at most `window_days` apart.
+
+    The provider labels one fiscal year with either calendar year that it spans.
+    """
     is_near = abs((row.date - other.date).days) <= window_days
-    return is_near and (row.year, row.quarter) == (other.year, other.quarter)
+    return is_near and row.quarter == other.quarter and abs(row.year - other.year) <= 1
 
 
 def deduplicate_rows(rows: Iterable[EarningsRow], today: date) -> list[EarningsRow]:

@@ -3,6 +3,7 @@
 from datetime import UTC, datetime
 from decimal import ROUND_HALF_UP, Decimal
 
+from quarterbell.companies.cap_classes import get_cap_class
 from quarterbell.companies.models import Company
 from quarterbell.earnings.models import EarningsEvent, ReportSession
 from quarterbell.earnings.schemas import CalendarItem, Outcome
@@ -57,6 +58,7 @@ def build_calendar_item(event: EarningsEvent, company: Company) -> CalendarItem:
         name=company.name,
         logo_url=company.logo_url,
         market_cap=company.market_cap,
+        cap_class=get_cap_class(company.market_cap),
         date=event.date,
         session=event.session,
         quarter=event.quarter,

@@ -1,6 +1,7 @@
 import datetime as dt
 from enum import StrEnum
 
+from quarterbell.companies.cap_classes import CapClass
 from quarterbell.core.schemas import ApiModel
 from quarterbell.earnings.models import EventStatus, ReportSession
 
@@ -22,6 +23,7 @@ class CalendarItem(ApiModel):
     name: str
     logo_url: str | None
     market_cap: float | None
+    cap_class: CapClass | None
     date: dt.date
     session: ReportSession
     quarter: int

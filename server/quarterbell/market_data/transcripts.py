@@ -1,17 +1,10 @@
 """The provider's wire format for earnings call transcripts."""
 
 from datetime import datetime
-from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, Field
+from pydantic import BaseModel, Field
 
-
-def _remove_nul_characters(text: str) -> str:
-    return text.replace("\x00", "")
-
-
-# PostgreSQL text and JSONB values cannot contain NUL.
-StorableText = Annotated[str, AfterValidator(_remove_nul_characters)]
+from quarterbell.market_data.fields import StorableText
 
 
 class ProviderTranscriptListing(BaseModel):

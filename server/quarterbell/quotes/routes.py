@@ -15,7 +15,7 @@ def list_quotes(runtime: RuntimeDependency) -> Page[ScreenerRow]:
     return service.list_screener_rows(runtime)
 
 
-@router.get("/companies/{symbol}/candles")
+@router.get("/companies/{symbol:symbol}/candles")
 def list_candles(runtime: RuntimeDependency, symbol: str) -> Page[Candle]:
     """List one year of daily closes, oldest first."""
     return service.list_candles(runtime, symbol)

@@ -40,7 +40,7 @@ _Prices = dict[date, _DailyPrice]
 @dataclass(frozen=True)
 class _QuoteUpdate:
     quote: ProviderQuote
-    # Oldest first, ending with the date of `quote`. None when the provider has no candles.
+    # Oldest first, ending with the date of `quote`. None when the candles are unavailable.
     prices: _Prices | None
 
 
@@ -77,11 +77,13 @@ def _fetch_update(
     start_date = get_history_start(day) - HISTORY_MARGIN
     prices = _read_prices(histories[symbol]) if symbol in histories else {}
     if not _is_continued_by_quote(prices, quote):
+        stored_count = len(prices)
         prices = {
             candle.time.date(): _DailyPrice(candle.close, candle.high)
             for candle in provider.list_candles(symbol, start_date, day)
         }
-        if not prices:
+        # An empty or truncated reply must not replace the stored history.
+        if len(prices) <= stored_count // 2:
             return _QuoteUpdate(quote, None)
     prices[day] = _DailyPrice(quote.price, max(quote.price, quote.high or 0))
     return _QuoteUpdate(

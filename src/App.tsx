@@ -1,0 +1,49 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {startQueryLifecycle} from '@api/startQueryLifecycle';
+import {ToastHost} from '@components/organisms/ToastHost';
+import {RuntimeContext} from '@context/RuntimeContext';
+import {ThemeProvider} from '@context/ThemeContext';
+import {RootNavigator} from '@navigation/RootNavigator';
+import type {AppRuntime} from './runtime';
+
+/** Processes that run while the app is open. Each returns the function that stops it. */
+function startProcesses(runtime: AppRuntime): (() => void)[] {
+  return [startQueryLifecycle(runtime.services)];
+}
+
+export function App({runtime}: {runtime: AppRuntime}) {
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    runtime.load().then(() => setIsLoaded(true));
+  }, [runtime]);
+
+  useEffect(() => {
+    const stopFunctions = isLoaded ? startProcesses(runtime) : [];
+    return () => stopFunctions.forEach(stop => stop());
+  }, [runtime, isLoaded]);
+
+  if (!isLoaded) {
+    return null;
+  }
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <RuntimeContext value={runtime}>
+          <QueryClientProvider client={runtime.queryClient}>
+            <ThemeProvider>
+              <RootNavigator />
+              <ToastHost />
+            </ThemeProvider>
+          </QueryClientProvider>
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({root: {flex: 1}});

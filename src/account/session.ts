@@ -1,0 +1,83 @@
+import type {Middleware} from 'openapi-fetch';
+import type {SignIn, User} from '@api/schema';
+import type {Services} from '@services/Services';
+import {
+  createPersistedStore,
+  type PersistedStore,
+} from '@stores/createPersistedStore';
+
+export interface Session {
+  /** `user` is null for a guest. */
+  store: PersistedStore<{user: User | null}>;
+  load(): Promise<void>;
+  getToken(): Promise<string | null>;
+  start(signIn: SignIn): Promise<void>;
+  end(): Promise<void>;
+  /** Calls `listener` on sign-in and sign-out. Returns the unsubscriber. */
+  onUserChange(listener: (user: User | null) => void): () => void;
+}
+
+export function createSession({storage, tokenStore}: Services): Session {
+  const store = createPersistedStore<{user: User | null}>(storage, 'session', {
+    user: null,
+  });
+  let token: string | null = null;
+  return {
+    store,
+    load: store.load,
+    async getToken() {
+      // A keychain item survives an iOS reinstall. Without a stored user it is never read.
+      if (store.getState().user === null) {
+        return null;
+      }
+      token ??= await tokenStore.getToken();
+      return token;
+    },
+    async start(signIn) {
+      await tokenStore.setToken(signIn.token);
+      token = signIn.token;
+      store.setState({user: signIn.user});
+    },
+    async end() {
+      token = null;
+      store.setState({user: null});
+      await tokenStore.clearToken();
+    },
+    onUserChange: listener =>
+      store.subscribe(({user}, previous) => {
+        if (user?.id !== previous.user?.id) {
+          listener(user);
+        }
+      }),
+  };
+}
+
+/** Sends the bearer token, and ends the session when the server answers it with 401. */
+export function createSessionMiddleware(
+  session: Session,
+  onExpired: () => void,
+): Middleware {
+  async function getAuthorization(): Promise<string | null> {
+    const token = await session.getToken();
+    return token === null ? null : `Bearer ${token}`;
+  }
+  return {
+    async onRequest({request}) {
+      const authorization = await getAuthorization();
+      if (authorization !== null) {
+        request.headers.set('Authorization', authorization);
+      }
+    },
+    async onResponse({request, response}) {
+      // A late reply to an earlier session's request must not end the current one.
+      if (
+        response.status === 401 &&
+        session.store.getState().user !== null &&
+        request.headers.get('Authorization') === (await getAuthorization())
+      ) {
+        await session.end();
+        onExpired();
+      }
+    },
+  };
+}

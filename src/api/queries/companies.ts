@@ -1,0 +1,25 @@
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {useRuntime} from '@context/RuntimeContext';
+import {useDebouncedValue} from '@hooks/useDebouncedValue';
+import {getBody} from '../client';
+import {TRANSIENT_QUERY} from '../queryClient';
+
+const SEARCH_RESULT_COUNT = 30;
+
+/** Searches all covered companies once the user pauses typing. */
+export function useCompanySearchQuery(text: string) {
+  const {api} = useRuntime();
+  const search = useDebouncedValue(text.trim());
+  return useQuery({
+    queryKey: ['companies', 'search', search],
+    queryFn: () =>
+      getBody(
+        api.GET('/companies', {
+          params: {query: {search, limit: SEARCH_RESULT_COUNT}},
+        }),
+      ),
+    enabled: search !== '',
+    placeholderData: search === '' ? undefined : keepPreviousData,
+    meta: TRANSIENT_QUERY,
+  });
+}

@@ -1,0 +1,79 @@
+import {TextInput, View} from 'react-native';
+import {t} from 'i18next';
+import {Icon} from '@components/atoms/Icon';
+import {IconButton} from '@components/atoms/IconButton';
+import {CONTROL_RADIUS, FONTS, TOUCH_TARGET} from '@constants/theme';
+import {createThemedStyles, useTheme} from '@context/ThemeContext';
+
+/** The API refuses longer search text. */
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChange(value: string): void;
+  onSubmit?(): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({
+  placeholder,
+  value,
+  onChange,
+  onSubmit,
+  autoFocus,
+}: SearchFieldProps) {
+  const {colors, isDark} = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Icon name="magnify" color="textMuted" />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textMuted}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={1.6}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textMuted"
+          label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+          isPlain
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 12,
+    borderRadius: CONTROL_RADIUS,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 8,
+    paddingVertical: 0,
+    fontFamily: FONTS.regular,
+    fontSize: 15,
+    color: colors.text,
+  },
+}));

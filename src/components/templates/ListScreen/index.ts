@@ -1,0 +1,2 @@
+export type {ListSection} from './entries';
+export {ListScreen, type ListScreenProps} from './ListScreen';

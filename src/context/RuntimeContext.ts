@@ -1,0 +1,17 @@
+import {createContext, useContext} from 'react';
+import type {Services} from '@services/Services';
+import type {AppRuntime} from '@src/runtime';
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useRuntime(): AppRuntime {
+  const runtime = useContext(RuntimeContext);
+  if (runtime === null) {
+    throw new Error('useRuntime() requires a RuntimeContext provider');
+  }
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}

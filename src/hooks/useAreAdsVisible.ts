@@ -1,0 +1,5 @@
+import {useUser} from './useUser';
+
+export function useAreAdsVisible(): boolean {
+  return !useUser()?.premium;
+}

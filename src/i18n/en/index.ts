@@ -1,0 +1,11 @@
+import calendar from './calendar.json';
+import common from './common.json';
+import errors from './errors.json';
+import report from './report.json';
+
+export const english = {
+  calendar,
+  common,
+  errors,
+  report,
+};

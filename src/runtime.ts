@@ -1,0 +1,57 @@
+import '@i18n/setup';
+import type {QueryClient} from '@tanstack/react-query';
+import {t} from 'i18next';
+import type {StoreApi} from 'zustand/vanilla';
+import {createApiClient, type ApiClient} from '@api/client';
+import {createQueryClient} from '@api/queryClient';
+import type {Services} from '@services/Services';
+import type {PersistedStore} from '@stores/createPersistedStore';
+import {createPreferencesStore, type Preferences} from '@stores/preferences';
+import {createToastStore, type ToastState} from '@stores/toast';
+import {
+  createSession,
+  createSessionMiddleware,
+  type Session,
+} from './account/session';
+import {createFavoritesStore, type FavoritesState} from './favorites/store';
+
+/** The app's state and clients. It lives outside React, so background tasks use it too. */
+export interface AppRuntime {
+  services: Services;
+  api: ApiClient;
+  queryClient: QueryClient;
+  session: Session;
+  favorites: PersistedStore<FavoritesState>;
+  preferences: PersistedStore<Preferences>;
+  toasts: StoreApi<ToastState>;
+  /** Reads the stored state, once however often it is called. */
+  load(): Promise<unknown>;
+}
+
+export function createRuntime(services: Services): AppRuntime {
+  const storedState = {
+    session: createSession(services),
+    favorites: createFavoritesStore(services.storage),
+    preferences: createPreferencesStore(services.storage),
+  };
+  const toasts = createToastStore();
+  const api = createApiClient(services);
+  api.use(
+    createSessionMiddleware(storedState.session, () =>
+      toasts.getState().showToast({message: t('errors.session_expired')}),
+    ),
+  );
+
+  let loading: Promise<unknown> | undefined;
+  return {
+    ...storedState,
+    services,
+    api,
+    queryClient: createQueryClient(services.storage),
+    toasts,
+    load: () =>
+      (loading ??= Promise.all(
+        Object.values(storedState).map(store => store.load()),
+      )),
+  };
+}

@@ -1,0 +1,25 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {createJSONStorage, persist} from 'zustand/middleware';
+import type {KeyValueStorage} from '@services/KeyValueStorage';
+
+export type PersistedStore<State> = StoreApi<State> & {
+  /** Reads the stored state. An unreadable entry leaves the initial state. */
+  load(): Promise<void>;
+};
+
+/** Creates a store that writes each change to the storage entry `name`. */
+export function createPersistedStore<State extends object>(
+  storage: KeyValueStorage,
+  name: string,
+  initialState: State,
+): PersistedStore<State> {
+  const store = createStore<State>()(
+    persist(() => initialState, {
+      name,
+      version: 1,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  );
+  return {...store, load: async () => store.persist.rehydrate()};
+}

@@ -1,0 +1,38 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {advanceTime} from './TestDevice';
+
+type Name = string | RegExp;
+
+async function press(
+  role: 'button' | 'radio' | 'tab',
+  name: Name,
+): Promise<void> {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceTime();
+}
+
+export function tap(name: Name): Promise<void> {
+  return press('button', name);
+}
+
+/** Selects a chip, a segment or a day. */
+export function choose(name: Name): Promise<void> {
+  return press('radio', name);
+}
+
+export function openTab(name: string): Promise<void> {
+  return press('tab', name);
+}
+
+export async function search(text: string): Promise<void> {
+  fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await advanceTime(300);
+  await advanceTime();
+}
+
+/** The symbols of the visible company rows, from the top. */
+export function listRowSymbols(): string[] {
+  return screen
+    .queryAllByRole('button', {name: /^[A-Z][A-Z0-9.]*, /})
+    .map(row => row.props.accessibilityLabel.split(',')[0]);
+}

@@ -14,7 +14,8 @@ ABBREVIATION_PATTERN = re.compile(r"(?<![\w&])(?:[A-Z]|Mr|Mrs|Ms|Dr|Inc|Corp|Co|
 DISCLAIMER_PATTERN = re.compile(
     r"forward.looking|safe harbor|differ materially|materially differ|risks and uncertainties"
     r"|risk factors|securities and exchange|\bSEC\b|reconcil|undertake|obligation to|webcast"
-    r"|form (10|8)-[KQ]|being recorded|undue reliance|litigation reform|actual results",
+    r"|form (10|8)-[KQ]|being recorded|undue reliance|litigation reform|actual results"
+    r"|non.gaap (financial )?measures",
     re.I,
 )
 

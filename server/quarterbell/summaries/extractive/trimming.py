@@ -21,7 +21,8 @@ LEADING_FILLER = compile_pattern(
       |as\sa\s(result|reminder)|all\sin(\sall)?|to\s(summarize|recap|sum\sup)|as\ssuch|look|today
       |you\sknow|i\smean|at\sthe\ssame\stime
       |for\sexample|as\san\sexample|to\slevel\sset
-      |first\sof\sall|on\sthat\snote|by\sthe\snumbers|in\scombination|as\sexamples|yesterday|as\sexpected|net|clearly|all\stold),\s
+      |first\sof\sall|on\sthat\snote|by\sthe\snumbers|in\scombination|as\sexamples|yesterday
+      |as\sexpected|net|clearly|all\stold),\s
     | (as\s(i|we|you|[a-z]+)\s[^,\d]{0,20}(mention|not|said|say|discuss|highlight|indicat|see|saw
       |know|shar|recall|heard|stat|outlin|announc)|as\s(shown|noted|mentioned|previously|detailed)
       |(with|given|despite|based\son|putting|taking|considering|against|because\sof|in\slight\sof)
@@ -35,7 +36,8 @@ LEADING_FILLER = compile_pattern(
     | (i|we)(\sam|\sare|'m|'re|\swere|\swas)\s(\w+\s)?(pleased|happy|proud|excited|delighted)\sto\s
       (report|announce|say|share)\sthat,?\s
     | (turning|moving|looking|taking\sa\slook|switching|shifting)\s[^,$%]{0,30}
-      (results|highlights|statement|sheet|cash\sflow|guidance|outlook|financials|quarter|p&l|businesses
+      (results|highlights|statement|sheet|cash\sflow|guidance|outlook|financials|quarter|p&l
+      |businesses
       |performance)
       [^,\d]{0,20}(,\s(where\s)?|\swhere\s)
     | (on\sthe\s(bottom\sline|top\sline|earnings\sside)|as\sannounced|with\sregards?\sto\sshare
@@ -53,7 +55,8 @@ EXPLANATORY_CLAUSE = compile_pattern(
       |demonstrating|marking|thanks\sto|given|because|so\s|but\s|and\s(we|our|the|this|that|it|i)\b
       |partially|partly|although|even\s|highlighting|exceeding|well\sabove|based\son)
     | (?<!\swas)(?<!were)(?<!\sis)(?<!\sare)(?<!\sbe)(?<!\sand)(?<!ly)(?<!been)
-      \s((primarily|mainly|largely|mostly)\s)?(driven\s(\w+ly\s)?by|due\s(\w+ly\s)?to|as\sa\sresult\sof
+      \s((primarily|mainly|largely|mostly)\s)?(driven\s(\w+ly\s)?by|due\s(\w+ly\s)?to
+      |as\sa\sresult\sof
       |reflecting|as\s(we|our|the|ongoing|strong|higher|lower))\s
     """
 )

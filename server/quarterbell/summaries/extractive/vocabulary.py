@@ -13,12 +13,12 @@ PER_SHARE_AMOUNT = compile_pattern(
     r"\$\d{1,3}\.\d\d(?!\d|\s?(?:m|b|tr)illion)|\$\d+(?=\s(?:a|per)\sshare)"
 )
 FINITE_VERB = compile_pattern(
-    r"""\b(is|are|was|were|has|have|had|will|would|should|could|may|can|\w+'(re|ve|ll)|rose|fell|grew
-    |came|saw|paid|bought|spent|took|made|won|sold|drove|led|set|hit|stood|stands?|brings?|brought
-    |expects?|anticipates?|remains?|continues?|see|plan|intend|believe|estimate|project|forecast
-    |assumes?|represents?|reflects?|includes?|implies|calls|totals|equates|translates|ranges
-    |compares?|rolls|results\sin|gives|puts|amounts|increases|raises|leaves|marks|look\sfor|think
-    |to\sbe|(?<=,\s)(up|down)|(?<=\d,\s)an?\s(in|de)crease|(?<=illion,\s)an?\s(in|de)crease
+    r"""\b(is|are|was|were|has|have|had|will|would|should|could|may|can|\w+'(re|ve|ll)|rose|fell
+    |grew|came|saw|paid|bought|spent|took|made|won|sold|drove|led|set|hit|stood|stands?|brings?
+    |brought|expects?|anticipates?|remains?|continues?|see|plan|intend|believe|estimate|project
+    |forecast|assumes?|represents?|reflects?|includes?|implies|calls|totals|equates|translates
+    |ranges|compares?|rolls|results\sin|gives|puts|amounts|increases|raises|leaves|marks|look\sfor
+    |think|to\sbe|(?<=,\s)(up|down)|(?<=\d,\s)an?\s(in|de)crease|(?<=illion,\s)an?\s(in|de)crease
     |(?!adjusted|diluted|consolidated|compared|related|combined|based|weighted)\w{2,}ed)\b"""
 )
 
@@ -48,8 +48,7 @@ METRIC_PATTERNS = {
     # Revenue that only a period or a company-wide word qualifies. Any other is a segment's.
     "revenue": compile_pattern(
         r"""(^|,\s|(?<!%\sof\s)\b
-        (total|consolidated|company.?(wide|'s)?|overall|quarter(ly)?|q[1-4]|year|20\d\d
-        |'\d\d
+        (total|consolidated|company.?(wide|'s)?|overall|quarter(ly)?|q[1-4]|year|20\d\d|'\d\d
         |our|record|reported|delivered|generated|achieved|posted|expects?|anticipates?|for|and|with
         |gaap|adjusted|that|as|project|sale)\s)
         ((net|operating)\s)?(revenues?|sales)\b
@@ -109,44 +108,50 @@ ATTRIBUTION = compile_pattern(
     |charges?|offset|related\sto|attributable\sto\s(?!common|the\scompany)|accounted\sfor)\b"""
 )
 OTHER_PERIOD = compile_pattern(
-    r"""\b(year.to.date|first\s(half|(six|nine|6|9)\smonths)|(last|past|trailing)\s\w+\s(months|years)
-    |of\slast\syear\s(was|were))"""
+    r"""\b(year.to.date|first\s(half|(six|nine|6|9)\smonths)|(last|past|trailing)\s\w+\s(months
+    |years)|of\slast\syear\s(was|were))"""
 )
 
 OUTLOOK = compile_pattern(
-    r"""\b(expects?|expecting|anticipates?|anticipating|(is|are|now|still)\s(\w+\s)?(expected|projected
-    |anticipated|forecast(ed)?|estimated)|guidance|guiding|our\sguide|aiming|next\syear|outlook|forecasts?|forecasting|projecting
-    |we\s(\w+\s)?(project|estimate|plan|intend)|planning|targeting|on\s(our\s)?track\sto|believes?\sthat.*will\sbe|should\s(be|come|grow)
-    |will\s(be|range)\s(in\sthe|between|approximately|about|around|up|down|from)
-    |(raising|increasing|reaffirming|reiterating|narrowing|lowering|updating|maintaining|adjusting
-    |revising)\s(both\s)?(our|the)
-    |projections?|to\sbe\s(in\s(the|a)\srange|between|\$)
-    |believe\s[^,]{0,40}will\sbe
-    |we\ssee\s20\d\d|expectation\s(is|for)|expected\sto)\b"""
+    r"""\b(expects?|expecting|anticipates?|anticipating|(is|are|now|still)\s(\w+\s)?(expected
+    |projected|anticipated|forecast(ed)?|estimated)|guidance|guiding|our\sguide|aiming|next\syear
+    |outlook|forecasts?|forecasting|projecting|we\s(\w+\s)?(project|estimate|plan|intend)|planning
+    |targeting|on\s(our\s)?track\sto|believes?\sthat.*will\sbe|should\s(be|come|grow)
+    |will\s\w+\sto\s\$\S+|will\s(be|range)\s(in\sthe|between|approximately|about|around|up|down
+    |from)|(raising|increasing|reaffirming|reiterating|narrowing|lowering|updating|maintaining
+    |adjusting|revising)\s(both\s)?(our|the)|projections?|to\sbe\s(in\s(the|a)\srange|between|\$)
+    |believe\s[^,]{0,40}will\sbe|we\ssee\s20\d\d|expectation\s(is|for)|expected\sto)\b"""
 )
 FORWARD_VERB = compile_pattern(
     r"\b(expect(s|ing)?|anticipat(e|es|ing)|will|should|to\sbe|plan|(is|are)\s(\w+\s)?\w+ed\sto)\b"
 )
 PAST_TENSE = compile_pattern(
-    r"\b(was|were|came|grew|rose|fell|delivered|reported|achieved|generated|recorded|outperformed|made)\b"
+    r"""\b(was|were|came|grew|rose|fell|delivered|reported|achieved|generated|recorded|outperformed
+    |made)\b"""
 )
 
 RISK_CAUSE = compile_pattern(
     r"""\b(headwinds?|inflation\w*|shortages?|disruptions?|constraints?|tariffs?|uncertaint\w+
-    |volatility|slowdown|downturn|recession|litigation|lawsuits?|delays?|pressures?|weakness|softness
-    |impairments?|outages?|challenges|(higher|rising|elevated)\s(\w+\s){0,2}(costs|prices|losses)
-    |(weak|soft|lower)(er)?\s(\w+\s)?demand)\b"""
+    |volatility|slowdown|downturn|recession|litigation|lawsuits?|delays?|pressures?|weakness
+    |softness|impairments?|outages?|challenges|(higher|rising|elevated)\s(\w+\s){0,2}(costs|prices
+    |losses)|(weak|soft|lower|reduced)(er)?\s(\w+\s)?demand|(delta|omicron)\svariant|restrictions
+    |shutdowns?|supply\schain\s(issues|problems)|(cost|freight|wage)\sincreases|catastrophes?)\b"""
 )
 RISK_EFFECT = compile_pattern(
-    r"""\b(negatively|adversely|unfavorabl\w+|hurt|weigh\w*\son|impact\w*|affect\w*|persist\w*|worsen\w*
-    |limit\w*|reduc(e|ed|ing)|continue\sto\s(see|face|experience)|fac(e|ed|ing)|experienc(ed|ing)
-    |remains?\s(\w+\s)?(a|high|elevated|challenging|uncertain)|expect\w*|anticipate\w*|seeing)\b"""
+    r"""\b(negatively|adversely|unfavorabl\w+|hurt|weigh\w*\son|impact\w*|affect\w*|persist\w*
+    |worsen\w*|limit\w*|reduc(e|ed|ing)|continue\sto\s(see|face|experience)|fac(e|ed|ing)
+    |experienc(ed|ing)|remains?\s(\w+\s)?(a|high|elevated|challenging|uncertain)|expect\w*
+    |anticipate\w*|seeing|continues?|due\sto|caus(ed|ing)|result(ed|ing)\sin|significant|ongoing
+    |increas(ed|ing)|saw)\b"""
 )
 REASSURANCE = compile_pattern(
-    r"""\b(despite|in\sspite|offset\w*|mitigat\w+|overc[oa]m\w+|navigat\w+|manag(e|ed|ing)|confiden\w+
-    |pleased|proud|strong\w*|record|improv\w+|eas(e|ed|ing)|abat\w+|subsid(e|ed|ing)|recover\w*|no|not
-    |less|fewer|benefit\w*|opportunit\w+|resilien\w+|well|favorabl\w+|positive\w*|minim\w+|success\w*
-    |tailwinds?|outperform\w*|optimis\w+|solutions?|help\w*|behind\sus|moderat\w+|great|good|able|competitors|steps|promising|engaged|but\swe)\b|n't"""
+    r"""\b(despite|in\sspite|offset\w*|mitigat\w+|overc[oa]m\w+|navigat\w+|manag(e|ed|ing)
+    |confiden\w+|pleased|proud|strong\w*|record|improv\w+|eas(e|ed|ing)|abat\w+|subsid(e|ed|ing)
+    |recover\w*|no|not|less|fewer|benefit\w*|opportunit\w+|resilien\w+|(?<!as\s)well|favorabl\w+
+    |positive\w*|minim\w+|success\w*|tailwinds?|outperform\w*|optimis\w+|solutions?|help\w*
+    |behind\sus|moderat\w+|great|good|able|competitors|steps|promising|engaged|mov(e|ed|ing)\spast
+    |grew|growth|exceed\w*|better|lifted|lifting|relax\w*|hope|picked\sup|address\w*|actions
+    |focus\w*|withstand|allow\w*|solid|temporary|normalizing|but\swe)\b|n't"""
 )
 BUSINESS_EVENT = compile_pattern(
     r"""\b(acqui(red|re|sitions?)|launch(ed)?|opened|signed|won|awarded|partnership|agreement|record
@@ -158,25 +163,28 @@ NEWSWORTHY = compile_pattern(rf"\d | guidance | outlook | {BUSINESS_EVENT.patter
 
 # Wording that needs an earlier sentence, or that is conversational.
 CONTEXT_DEPENDENCE = compile_pattern(
-    r"""^(this(?!\s(quarter|year|morning))|that|these|those|it|they|their|he|she|both|which|such|there
-      |here|of\s(that|this|which)|the\s(\w+\s)?(increase|decrease|decline|improvement|change|growth|rest
+    r"""^(this(?!\s(quarter|year|morning))|that|these|those|it|they|their|he|she|both|which|such
+      |there
+      |here|of\s(that|this|which)|the\s(\w+\s)?(increase|decrease|decline|improvement|change|growth
+      |rest
       |remainder|balance\s(?!sheet)|latter|former|other|difference|reduction))\b
     | \b(this|that|these|those|the|basis,)\s(segment|business|division|region|market|area|group)\b
-    | \bthat\s(total|amount|number|figure)\b | \bof\sthat, | :\sfirst\b
+    | \bthat\s(total|amount|number|figure)\b | \bthis\s(dynamic|slowdown|trend)\b
+    | \bof\sthat, | :\sfirst\b
     | ^(segment|where|like|one,|two,|three,|just\sto|in\sother\swords|to\spause)(?!\w)
     | ^(our\s|the\s)?(previous|prior)\s
     | ^([^,]{0,25},\s)?(as|while|although|because|if|when)\s[^,]*$ | \bwas\sdriven\sby\D*$
     | ^.{0,70}\b(these|those)\s(?!results)\w+ | \b(kind\sof|sort\sof|you)\b | \s--\s"""
 )
 CALL_PROCEDURE = compile_pattern(
-    r"""\b(slides?|page|chart|thank|thanks|let\sme|let's|i'll|i\swill|i'd|turn\sthe\scall|questions?|i\smean
-    |keep\sin\smind|as\sfollows|diversity|foundation\shas|donat\w+|excuse\sme|sorry|probably|we've\sgot
-    |you\sknow|inaudible|indecipherable|technical\sissues)\b | \? | \.\.\."""
+    r"""\b(slides?|page|chart|thank|thanks|let\sme|let's|i'll|i\swill|i'd|turn\sthe\scall|questions?
+    |i\smean|i\swant|keep\sin\smind|as\sfollows|diversity|donat\w+|excuse\sme|sorry|probably
+    |we've\sgot|you\sknow|inaudible|indecipherable|technical\sissues)\b | \? | \.\.\."""
 )
 EARNINGS_GUIDANCE_RANGE = compile_pattern(
     r"(?<!previous\s)(?<!prior\s)guidance\srange[^$]{0,40}\$\d+\.\d\d\sto\s\$\d+\.\d\d"
 )
 GUIDANCE_STATEMENT = compile_pattern(
-    r"""\b(rais|increas|lower|reduc|reaffirm|reiterat|maintain|withdr[ae]w|suspend|narrow|provid|issu
-    |giv)\w*\s(\S+\s){0,5}(guidance|outlook)"""
+    r"""\b(rais|increas|lower|reduc|reaffirm|reiterat|maintain|withdr[ae]w|suspend|narrow|provid
+    |issu|giv)\w*\s(\S+\s){0,5}(guidance|outlook)"""
 )

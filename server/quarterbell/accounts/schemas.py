@@ -9,6 +9,9 @@ from quarterbell.core.schemas import ApiModel
 
 
 def _normalize_email(address: str) -> str:
+    # The email package decodes RFC 2047 encoded words in the To header, even into line breaks.
+    if "=?" in address:
+        raise ValueError('The email address must not contain "=?"')
     validated = validate_email(address, check_deliverability=False, allow_smtputf8=False)
     return f"{validated.local_part}@{validated.ascii_domain}".lower()
 

@@ -79,6 +79,7 @@ def test_the_reply_does_not_reveal_whether_an_account_exists(client, runtime, ma
         "a\x00@example.com",
         "ana@example.com\nBcc: b@example.com",
         "é@example.com",
+        "=?utf-8?q?a=0Ab?=@example.com",
     ],
 )
 def test_a_malformed_address_is_refused(client, email):

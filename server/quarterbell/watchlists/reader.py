@@ -3,7 +3,7 @@
 import csv
 import io
 import re
-from collections.abc import Container, Iterator
+from collections.abc import Container, Iterable, Iterator
 from dataclasses import dataclass, field
 
 DELIMITERS = ",;\t|"
@@ -12,13 +12,15 @@ SYMBOL_HEADERS = (
     "symbol", "ticker", "tickersymbol", "stocksymbol", "symbolticker", "symbolcusip",
     "securitysymbol", "stockticker", "symbols", "tickers", "financialinstrument", "instrument",
 )  # fmt: skip
-WORD_PATTERN = re.compile(r"([A-Z_]+:)?[$^]?[A-Z]{1,5}([./-][A-Z]{1,4})?\**", re.IGNORECASE)
+WORD_PATTERN = re.compile(r"([A-Z_]+:)?[$^]?[A-Z]{1,5}([./-][A-Z]{1,4}| [ABC])?\**", re.IGNORECASE)
 # The OCC form `NVDA270219C200`, or a symbol and an expiry date followed by call or put.
 OPTION_PATTERN = re.compile(
     r"[-+.]?[A-Z./]{1,6}(\s*\d{6}[CP]\d|\s.{0,40}\d.{0,40}\b(C|P|CALL|PUT)$)", re.IGNORECASE
 )
 LIST_SEPARATOR_PATTERN = re.compile(f"[{DELIMITERS}]")
-LIST_MARKER_PATTERN = re.compile(r"^([-*•]|\d+[.)])\s+")
+LIST_MARKER_PATTERN = re.compile(
+    r"^([-*•]|\d+[.)]|(symbol|ticker|stock|watchlist)s?:)\s+", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)
@@ -35,7 +37,7 @@ class Row:
     cells: list[str]
 
 
-def read_entries(text: str, share_class_symbols: Container[str]) -> list[Entry]:
+def read_entries(text: str, share_class_symbols: Container[str]) -> Iterable[Entry]:
     """Raise `csv.Error` for malformed text. `share_class_symbols` keeps `BRK B` in one piece."""
     tables = (_parse_rows(text, delimiter) for delimiter in DELIMITERS)
     rows = max(tables, key=_rank_table)
@@ -45,7 +47,7 @@ def read_entries(text: str, share_class_symbols: Container[str]) -> list[Entry]:
         return entries
     if (index := _find_symbol_column(rows)) is not None:
         return [Entry(row.line, cell) for row in rows if (cell := _get_cell(row, index))]
-    return list(_read_list(text, share_class_symbols))
+    return _read_list(text, share_class_symbols)
 
 
 def _parse_rows(text: str, delimiter: str) -> list[Row]:
@@ -120,15 +122,25 @@ def _read_list(text: str, share_class_symbols: Container[str]) -> Iterator[Entry
 
 
 def _split_phrase(phrase: str, share_class_symbols: Container[str]) -> list[str]:
-    """Split `AAPL MSFT`, take the symbol of `AAPL Apple Inc`, and leave prose whole."""
+    """Split `AAPL MSFT`, separate `AAPL` from `Apple Inc`, and leave prose whole."""
     words: list[str] = []
     for word in phrase.split():
         if words and f"{words[-1]}.{word}".upper() in share_class_symbols:
             words[-1] += f".{word}"
         else:
             words.append(word)
-    # Phone keyboards capitalize the first letter of typed text.
-    if all(map(_is_symbol_shaped, words)) and (phrase.isupper() or phrase[1:].islower()):
+    if OPTION_PATTERN.match(phrase):
+        return [phrase]
+    # A capitalized word marks a name, except where a phone keyboard capitalized the first letter.
+    has_no_name = phrase[1:].islower() or all(word.isupper() or word.islower() for word in words)
+    if has_no_name and all(map(_is_symbol_shaped, words)):
         return words
-    starts_with_symbol = len(words[0]) > 1 and words[0].isupper() and _is_symbol_shaped(words[0])
-    return words[:1] if starts_with_symbol and not OPTION_PATTERN.match(phrase) else [phrase]
+    first_word, *other_words = words
+    if (
+        other_words
+        and len(first_word) > 1
+        and first_word.isupper()
+        and _is_symbol_shaped(first_word)
+    ):
+        return [first_word, " ".join(other_words)]
+    return [phrase]

@@ -2,6 +2,7 @@
 
 import csv
 from collections import Counter
+from itertools import islice
 
 from sqlalchemy import select
 
@@ -72,12 +73,12 @@ def _read_entries(text: str, share_class_symbols: set[str]) -> list[Entry]:
         raise EmptyFileError("file is empty")
     if "\x00" in text or text.startswith("%PDF"):
         raise UnreadableFileError(
-            "file is not UTF-8 text; save a workbook, PDF or UTF-16 file as CSV (UTF-8)"
+            "file is a PDF or has NUL bytes, as workbooks and UTF-16 do; save it as CSV (UTF-8)"
         )
     if text.count("\n") > MAX_ENTRY_COUNT:
         raise TooManyRowsError(f"file has more than {MAX_ENTRY_COUNT} lines")
     try:
-        entries = read_entries(text, share_class_symbols)
+        entries = list(islice(read_entries(text, share_class_symbols), MAX_ENTRY_COUNT + 1))
     except csv.Error as error:
         raise UnreadableFileError(f"file is not valid CSV: {error}") from error
     if len(entries) > MAX_ENTRY_COUNT:

@@ -33,6 +33,8 @@ def test_the_preview_lists_companies_and_skipped_rows(client):
     "content",
     [
         pytest.param("AAPL, CROX", id="commas"),
+        pytest.param("AAPL and crox", id="mixed-case"),
+        pytest.param("Symbols: AAPL, CROX", id="label"),
         pytest.param("Aapl crox", id="typed"),
         pytest.param("$AAPL\r\n$CROX\r\n", id="cashtags"),
         pytest.param("1. AAPL Apple Inc\n2. CROX Crocs", id="numbered-with-names"),
@@ -88,6 +90,12 @@ def test_a_skipped_row_states_its_reason(client, row, expected):
 
     assert preview["symbols"] == ["CROX"]
     assert [row["reason"] for row in preview["skippedRows"]] == [expected]
+
+
+def test_share_classes_with_a_space_do_not_turn_a_list_into_a_table(client):
+    response = upload_watchlist(client, "AAPL, BRK B\nCROX, MOG A")
+
+    assert response.json()["symbols"] == ["AAPL", "BRK.B", "CROX", "MOG.A"]
 
 
 def test_the_stock_whose_symbol_is_cash_is_imported(client):

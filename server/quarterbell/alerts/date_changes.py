@@ -5,7 +5,7 @@ from contextlib import suppress
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, Select, cast, exists, func, select
+from sqlalchemy import Date, Select, cast, exists, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -27,7 +27,7 @@ def send_date_change_emails(runtime: Runtime) -> None:
     """Send each user at most one email per exchange date. A later run retries a failed one."""
     pending_users = _select_pending_moves(runtime.get_today()).with_only_columns(Account.id)
     with runtime.sessions() as session:
-        user_ids = session.scalars(pending_users.distinct()).all()
+        user_ids = session.scalars(pending_users).all()
     for user_id in user_ids:
         with suppress(MailFailedError):
             _send_user_email(runtime, user_id)
@@ -35,16 +35,12 @@ def send_date_change_emails(runtime: Runtime) -> None:
 
 def _select_pending_moves(today: date) -> Select[str, EarningsEvent, str]:
     """Select the recipient, event and company name of each move that is due for an email."""
-    has_alert = exists().where(
-        Alert.user_id == Account.id,
-        Alert.symbol == EarningsEvent.symbol,
-        Alert.added_at <= EarningsEvent.moved_at,
-    )
-    is_favorite = exists().where(
-        Favorite.user_id == Account.id,
-        Favorite.symbol == EarningsEvent.symbol,
-        Favorite.added_at <= EarningsEvent.moved_at,
-    )
+    alerts = union_all(
+        select(Alert.user_id, Alert.symbol, Alert.added_at),
+        select(Favorite.user_id, Favorite.symbol, Favorite.added_at)
+        .join(AlertPreferences, AlertPreferences.user_id == Favorite.user_id)
+        .where(AlertPreferences.alert_all_favorites),
+    ).subquery()
     is_mailed = exists().where(
         MailedReportDate.user_id == Account.id,
         MailedReportDate.event_id == EarningsEvent.id,
@@ -54,15 +50,18 @@ def _select_pending_moves(today: date) -> Select[str, EarningsEvent, str]:
     earlier_date = func.least(EarningsEvent.date, EarningsEvent.previous_date)
     return (
         select(Account.email, EarningsEvent, Company.name)
+        .distinct()
         .select_from(Account)
         .join(AlertPreferences, AlertPreferences.user_id == Account.id)
-        .join(EarningsEvent, has_alert | (AlertPreferences.alert_all_favorites & is_favorite))
+        .join(alerts, alerts.c.user_id == Account.id)
+        .join(EarningsEvent, EarningsEvent.symbol == alerts.c.symbol)
         .join(Company, Company.symbol == EarningsEvent.symbol)
         .where(
             AlertPreferences.date_change_email,
             AlertPreferences.last_email_date.is_distinct_from(today),
             EarningsEvent.status == EventStatus.SCHEDULED,
             EarningsEvent.date >= today,
+            EarningsEvent.moved_at >= alerts.c.added_at,
             earlier_date <= move_date + NOTICE_WINDOW_DAYS,
             ~is_mailed,
         )

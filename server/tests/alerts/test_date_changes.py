@@ -107,6 +107,13 @@ def test_several_moves_share_one_email(runtime, mailbox, edit_alerts):
     assert collect_subjects(runtime, mailbox) == ["2 of your earnings dates moved"]
 
 
+def test_a_favorite_with_its_own_alert_is_listed_once(runtime, mailbox, edit_alerts):
+    edit_alerts(additions=["CROX"], settings={"alertAllFavorites": True})
+    create_moved_event(runtime)
+
+    assert collect_subjects(runtime, mailbox) == ["CROX earnings moved to Tuesday, Jan 19"]
+
+
 def test_a_move_is_emailed_once(runtime, clock, mailbox, edit_alerts):
     edit_alerts(additions=["CROX"])
     create_moved_event(runtime)

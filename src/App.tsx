@@ -3,19 +3,23 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {QueryClientProvider} from '@tanstack/react-query';
+import {deleteQueries} from '@api/queryClient';
 import {startQueryLifecycle} from '@api/startQueryLifecycle';
+import {ErrorBoundary} from '@components/organisms/ErrorBoundary';
 import {ToastHost} from '@components/organisms/ToastHost';
 import {RuntimeContext} from '@context/RuntimeContext';
 import {ThemeProvider} from '@context/ThemeContext';
 import {RootNavigator} from '@navigation/RootNavigator';
+import {startPremiumSync} from './premium/purchases';
 import type {AppRuntime} from './runtime';
 
 /** Processes that run while the app is open. Each returns the function that stops it. */
 function startProcesses(runtime: AppRuntime): (() => void)[] {
-  return [startQueryLifecycle(runtime.services)];
+  return [startQueryLifecycle(runtime.services), startPremiumSync(runtime)];
 }
 
 export function App({runtime}: {runtime: AppRuntime}) {
+  const {queryClient, services} = runtime;
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
@@ -34,9 +38,13 @@ export function App({runtime}: {runtime: AppRuntime}) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <RuntimeContext value={runtime}>
-          <QueryClientProvider client={runtime.queryClient}>
+          <QueryClientProvider client={queryClient}>
             <ThemeProvider>
-              <RootNavigator />
+              <ErrorBoundary
+                onError={services.crashReporter.reportError}
+                onReset={() => deleteQueries(queryClient, services.storage)}>
+                <RootNavigator />
+              </ErrorBoundary>
               <ToastHost />
             </ThemeProvider>
           </QueryClientProvider>

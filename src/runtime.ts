@@ -14,6 +14,7 @@ import {
   type Session,
 } from './account/session';
 import {createFavoritesStore, type FavoritesState} from './favorites/store';
+import {createPurchasesStore, type PurchasesState} from './premium/store';
 
 /** The app's state and clients. It lives outside React, so background tasks use it too. */
 export interface AppRuntime {
@@ -23,6 +24,7 @@ export interface AppRuntime {
   session: Session;
   favorites: PersistedStore<FavoritesState>;
   preferences: PersistedStore<Preferences>;
+  purchases: PersistedStore<PurchasesState>;
   toasts: StoreApi<ToastState>;
   /** Reads the stored state, once however often it is called. */
   load(): Promise<unknown>;
@@ -32,6 +34,7 @@ export function createRuntime(services: Services): AppRuntime {
   const storedState = {
     session: createSession(services),
     favorites: createFavoritesStore(services.storage),
+    purchases: createPurchasesStore(services.storage),
     preferences: createPreferencesStore(services.storage),
   };
   const toasts = createToastStore();

@@ -46,17 +46,18 @@ export function createQueryClient(storage: KeyValueStorage): QueryClient {
   });
 }
 
-/** Deletes the queries whose key starts with `rootKey` from memory and from storage. */
+/** Deletes the queries whose key starts with `rootKey`, or all, from memory and from storage. */
 export async function deleteQueries(
   queryClient: QueryClient,
   storage: KeyValueStorage,
-  rootKey: string,
+  rootKey?: string,
 ): Promise<void> {
-  queryClient.removeQueries({queryKey: [rootKey]});
+  queryClient.removeQueries({queryKey: rootKey ? [rootKey] : []});
+  const keyPrefix = `${CACHE_KEY_PREFIX}-[${rootKey ? JSON.stringify(rootKey) : ''}`;
   const keys = await storage.getAllKeys();
   await Promise.all(
     keys
-      .filter(key => key.startsWith(`${CACHE_KEY_PREFIX}-["${rootKey}"`))
+      .filter(key => key.startsWith(keyPrefix))
       .map(key => storage.removeItem(key)),
   );
 }

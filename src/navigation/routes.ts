@@ -12,6 +12,8 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Company: {symbol: string};
+  Premium: undefined;
+  SignIn: {reason?: string} | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> =

@@ -81,12 +81,13 @@ def sync_resources(
 
 
 def _run_sync_with_progress(runtime: Runtime, name: str) -> SyncResult:
-    progress = Progress(console=Console(stderr=True), transient=True)
+    console = Console(stderr=True)
+    progress = Progress(console=console, transient=True, disable=not console.is_terminal)
     task_id = progress.add_task(name, total=None)
 
     def report_progress(completed_count: int, total_count: int) -> None:
         progress.update(task_id, completed=completed_count, total=total_count)
-        if not progress.console.is_terminal:
+        if not console.is_terminal:
             typer.echo(f"{name}: {completed_count}/{total_count}", err=True)
 
     with progress, open_provider(runtime) as provider:

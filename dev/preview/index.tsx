@@ -24,9 +24,13 @@ declare global {
 
 const {ports, clockOffsetSeconds} = window.previewConfig;
 
+// Libraries read Date.now() too, so the test stack's date is applied there.
+const getSystemTime = Date.now;
+Date.now = () => getSystemTime() + clockOffsetSeconds * 1000;
+
 const devTools = createDevTools(ports, {
   clock: {
-    getTime: () => Date.now() + clockOffsetSeconds * 1000,
+    getTime: () => Date.now(),
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
   DocumentViewer: BrowserDocumentViewer,

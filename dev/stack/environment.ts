@@ -29,6 +29,8 @@ export function buildServerEnvironment({
     MARKET_DATA_REQUESTS_PER_MINUTE: '1000000',
     SMTP_URL: `smtp://127.0.0.1:${ports.smtp}`,
     MAIL_FROM: 'Quarterbell <mail@quarterbell.example>',
+    SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: '100',
+    SIGN_IN_CODES_PER_CLIENT_PER_HOUR: '10000',
     DEV_CLOCK_OFFSET_SECONDS: String(clockOffsetSeconds),
     PYTHONUNBUFFERED: '1',
   };

@@ -7,7 +7,7 @@ export const LOGO_SIZE = 42;
 
 function getLogoColor(symbol: string): string | undefined {
   const hash = [...symbol].reduce(
-    (total, character) => total * 7 + character.charCodeAt(0),
+    (total, character) => (total * 31 + character.charCodeAt(0)) % 101,
     0,
   );
   return LOGO_COLORS[hash % LOGO_COLORS.length];

@@ -10,6 +10,7 @@ import {ToastHost} from '@components/organisms/ToastHost';
 import {RuntimeContext} from '@context/RuntimeContext';
 import {ThemeProvider} from '@context/ThemeContext';
 import {RootNavigator} from '@navigation/RootNavigator';
+import {DeviceSync} from './background/DeviceSync';
 import {startPremiumSync} from './premium/purchases';
 import type {AppRuntime} from './runtime';
 
@@ -44,6 +45,7 @@ export function App({runtime}: {runtime: AppRuntime}) {
                 onError={services.crashReporter.reportError}
                 onReset={() => deleteQueries(queryClient, services.storage)}>
                 <RootNavigator />
+                <DeviceSync />
               </ErrorBoundary>
               <ToastHost />
             </ThemeProvider>

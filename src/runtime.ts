@@ -8,11 +8,13 @@ import type {Services} from '@services/Services';
 import type {PersistedStore} from '@stores/createPersistedStore';
 import {createPreferencesStore, type Preferences} from '@stores/preferences';
 import {createToastStore, type ToastState} from '@stores/toast';
+import {createSerialRunner, type SerialRunner} from '@utils/createSerialRunner';
 import {
   createSession,
   createSessionMiddleware,
   type Session,
 } from './account/session';
+import {createAlertsStore, type AlertsStore} from './alerts/store';
 import {createFavoritesStore, type FavoritesState} from './favorites/store';
 import {createPurchasesStore, type PurchasesState} from './premium/store';
 
@@ -22,10 +24,13 @@ export interface AppRuntime {
   api: ApiClient;
   queryClient: QueryClient;
   session: Session;
+  alerts: AlertsStore;
   favorites: PersistedStore<FavoritesState>;
   preferences: PersistedStore<Preferences>;
   purchases: PersistedStore<PurchasesState>;
   toasts: StoreApi<ToastState>;
+  /** Serializes changes to the pending notifications and the widget. */
+  runDeviceUpdate: SerialRunner;
   /** Reads the stored state, once however often it is called. */
   load(): Promise<unknown>;
 }
@@ -33,6 +38,7 @@ export interface AppRuntime {
 export function createRuntime(services: Services): AppRuntime {
   const storedState = {
     session: createSession(services),
+    alerts: createAlertsStore(services.storage),
     favorites: createFavoritesStore(services.storage),
     purchases: createPurchasesStore(services.storage),
     preferences: createPreferencesStore(services.storage),
@@ -52,6 +58,7 @@ export function createRuntime(services: Services): AppRuntime {
     api,
     queryClient: createQueryClient(services.storage),
     toasts,
+    runDeviceUpdate: createSerialRunner(),
     load: () =>
       (loading ??= Promise.all(
         Object.values(storedState).map(store => store.load()),

@@ -1,18 +1,7 @@
 import {useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
 import {useServices} from '@context/RuntimeContext';
 import {getExchangeDate} from '@utils/dates';
-
-const CHECK_INTERVAL_MS = 60_000;
-
-function subscribeToTime(listener: () => void): () => void {
-  const interval = setInterval(listener, CHECK_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
-  return () => {
-    clearInterval(interval);
-    subscription.remove();
-  };
-}
+import {subscribeToTime} from '@utils/subscribeToTime';
 
 /** The current date in exchange time. The component renders again when it changes. */
 export function useToday(): string {

@@ -3,24 +3,32 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from '@context/ThemeContext';
 import {PremiumScreen} from '@screens/PremiumScreen/PremiumScreen';
+import {NotificationsScreen} from '@screens/NotificationsScreen/NotificationsScreen';
+import {TranscriptScreen} from '@screens/TranscriptScreen/TranscriptScreen';
+import {UnknownLinkScreen} from '@screens/UnknownLinkScreen/UnknownLinkScreen';
 import type {StackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
+import {useDeepLinks} from './useDeepLinks';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
 export function RootNavigator() {
   const {colors, isDark} = useTheme();
+  const navigationRef = useDeepLinks();
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
     colors: {...DefaultTheme.colors, background: colors.background},
   };
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Premium" component={PremiumScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="Transcript" component={TranscriptScreen} />
+        <Stack.Screen name="UnknownLink" component={UnknownLinkScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

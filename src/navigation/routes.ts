@@ -13,6 +13,9 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Company: {symbol: string};
   Premium: undefined;
+  Notifications: undefined;
+  Transcript: {id: string; symbol: string};
+  UnknownLink: undefined;
   SignIn: {reason?: string} | undefined;
 };
 

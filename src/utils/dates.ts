@@ -119,3 +119,7 @@ export function formatWeek(weekStart: string, today: string): string {
     ? t('common.nextWeek')
     : t('common.weekOf', {date: formatDate(weekStart, 'monthDay')});
 }
+
+export function isValidDate(text: string): boolean {
+  return moment.utc(text, ISO_DATE, true).isValid();
+}

@@ -1,0 +1,76 @@
+import {useEffect, useMemo, useRef, useState} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useTranscriptQuery} from '@api/queries/transcripts';
+import {buildSearchPattern, findMatches} from './highlights';
+import {
+  isOverlapping,
+  splitIntoPassages,
+  type Passage,
+  type TextRange,
+} from './passages';
+
+export function useTranscriptScreen(transcriptId: string) {
+  const listRef = useRef<FlashListRef<Passage>>(null);
+  const query = useTranscriptQuery(transcriptId);
+  const segments = query.data?.segments;
+  const passages = useMemo(() => splitIntoPassages(segments ?? []), [segments]);
+
+  /** Null while the find bar is closed. */
+  const [search, setSearch] = useState<string | null>(null);
+  const [matchIndex, setMatchIndex] = useState(0);
+  const [citation, setCitation] = useState<TextRange | null>(null);
+  const pattern = useMemo(() => buildSearchPattern(search ?? ''), [search]);
+  const matches = useMemo(
+    () => passages.flatMap(passage => findMatches(passage, pattern)),
+    [passages, pattern],
+  );
+  const focusedRange = citation ?? matches[matchIndex] ?? null;
+
+  useEffect(() => {
+    const index = passages.findIndex(
+      passage => focusedRange && isOverlapping(passage, focusedRange),
+    );
+    if (index >= 0) {
+      listRef.current?.scrollToIndex({index, viewOffset: -24});
+    }
+  }, [focusedRange, passages]);
+
+  const questionsIndex = passages.findIndex(
+    ({segment}) => segment.section === 'questions_and_answers',
+  );
+
+  return {
+    listRef,
+    query,
+    passages,
+    pattern,
+    focusedRange,
+    isShowingCitation: citation !== null,
+    find: {
+      search,
+      matchIndex,
+      matchCount: matches.length,
+      setSearch(text: string | null) {
+        setSearch(text);
+        setMatchIndex(0);
+        setCitation(null);
+      },
+      moveBy: (step: number) =>
+        setMatchIndex(
+          (matchIndex + step + matches.length) % (matches.length || 1),
+        ),
+    },
+    showCitation(range: TextRange) {
+      setSearch(null);
+      setCitation({...range});
+    },
+    returnToSummary() {
+      setCitation(null);
+      listRef.current?.scrollToOffset({offset: 0});
+    },
+    jumpToQuestions:
+      questionsIndex > 0
+        ? () => listRef.current?.scrollToIndex({index: questionsIndex})
+        : undefined,
+  };
+}

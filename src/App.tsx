@@ -11,12 +11,19 @@ import {RuntimeContext} from '@context/RuntimeContext';
 import {ThemeProvider} from '@context/ThemeContext';
 import {RootNavigator} from '@navigation/RootNavigator';
 import {DeviceSync} from './background/DeviceSync';
+import {startAccountSync} from './account/sync';
+import {startLiveUpdates} from './live/startLiveUpdates';
 import {startPremiumSync} from './premium/purchases';
 import type {AppRuntime} from './runtime';
 
 /** Processes that run while the app is open. Each returns the function that stops it. */
 function startProcesses(runtime: AppRuntime): (() => void)[] {
-  return [startQueryLifecycle(runtime.services), startPremiumSync(runtime)];
+  return [
+    startQueryLifecycle(runtime.services),
+    startAccountSync(runtime),
+    startLiveUpdates(runtime),
+    startPremiumSync(runtime),
+  ];
 }
 
 export function App({runtime}: {runtime: AppRuntime}) {

@@ -15,13 +15,16 @@ import {
   type Session,
 } from './account/session';
 import {createAlertsStore, type AlertsStore} from './alerts/store';
+import {watchUserChanges} from './account/sync';
 import {createFavoritesStore, type FavoritesState} from './favorites/store';
+import {LiveConnection} from './live/LiveConnection';
 import {createPurchasesStore, type PurchasesState} from './premium/store';
 
 /** The app's state and clients. It lives outside React, so background tasks use it too. */
 export interface AppRuntime {
   services: Services;
   api: ApiClient;
+  live: LiveConnection;
   queryClient: QueryClient;
   session: Session;
   alerts: AlertsStore;
@@ -52,10 +55,11 @@ export function createRuntime(services: Services): AppRuntime {
   );
 
   let loading: Promise<unknown> | undefined;
-  return {
+  const runtime: AppRuntime = {
     ...storedState,
     services,
     api,
+    live: new LiveConnection(services, storedState.session.getToken),
     queryClient: createQueryClient(services.storage),
     toasts,
     runDeviceUpdate: createSerialRunner(),
@@ -64,4 +68,6 @@ export function createRuntime(services: Services): AppRuntime {
         Object.values(storedState).map(store => store.load()),
       )),
   };
+  watchUserChanges(runtime);
+  return runtime;
 }

@@ -8,6 +8,15 @@ export type NetworkMode = (typeof NETWORK_MODES)[number];
 
 const SLOW_DELAY_MS = 4000;
 
+const ABNORMAL_CLOSE_CODE = 1006;
+
+/** A socket that fails without opening, as one does on a phone with no connection. */
+function createRefusedSocket(): WebSocket {
+  const socket = {onclose(_event: {code: number}) {}, close() {}};
+  setTimeout(() => socket.onclose({code: ABNORMAL_CLOSE_CODE}));
+  return socket as unknown as WebSocket;
+}
+
 /** The real network behind a switch. Like airplane mode, the setting survives a restart. */
 export function createSwitchableNetwork(storage: KeyValueStorage) {
   const store = createPersistedStore<{mode: NetworkMode}>(
@@ -35,7 +44,19 @@ export function createSwitchableNetwork(storage: KeyValueStorage) {
       }
       return fetch(request, options);
     },
-    openWebSocket: url => new WebSocket(url),
+    openWebSocket(url) {
+      if (!isOnline()) {
+        return createRefusedSocket();
+      }
+      const socket = new WebSocket(url);
+      const unsubscribe = store.subscribe(() => {
+        if (!isOnline() && socket.readyState === WebSocket.OPEN) {
+          socket.close();
+        }
+      });
+      socket.addEventListener('close', unsubscribe);
+      return socket;
+    },
     connectivity: {
       subscribe(listener) {
         listener(isOnline());

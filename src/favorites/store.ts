@@ -5,6 +5,7 @@ import {
 } from '@stores/createPersistedStore';
 
 export const GUEST_OWNER = 'guest';
+export const MAX_FAVORITE_COUNT = 200;
 
 /** By symbol: the ISO time of an addition, or null for a removal. */
 export type FavoriteEdits = Record<string, string | null>;
@@ -14,6 +15,8 @@ export interface FavoritesState {
   confirmedSymbols: string[];
   /** Edits that the server has not received, by user id. A guest's favorites are all edits. */
   editsByOwner: Record<string, FavoriteEdits>;
+  /** Additions that the server refused at the limit, until the user dismisses the notice. */
+  overflowSymbols: string[];
 }
 
 export function createFavoritesStore(
@@ -22,6 +25,7 @@ export function createFavoritesStore(
   return createPersistedStore<FavoritesState>(storage, 'favorites', {
     confirmedSymbols: [],
     editsByOwner: {},
+    overflowSymbols: [],
   });
 }
 
@@ -36,4 +40,20 @@ export function listFavoriteSymbols(
     ...Object.keys(edits),
   ]);
   return [...symbols].filter(symbol => edits[symbol] !== null).sort();
+}
+
+/** Replaces the unsent edits of `owner` with the result of `update`. */
+export function updateEdits(
+  store: PersistedStore<FavoritesState>,
+  owner: string,
+  update: (edits: FavoriteEdits) => FavoriteEdits,
+): void {
+  const {[owner]: edits = {}, ...otherOwners} = store.getState().editsByOwner;
+  const nextEdits = update(edits);
+  store.setState({
+    editsByOwner:
+      Object.keys(nextEdits).length > 0
+        ? {...otherOwners, [owner]: nextEdits}
+        : otherOwners,
+  });
 }

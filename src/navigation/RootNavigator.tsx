@@ -2,7 +2,10 @@ import {StatusBar} from 'react-native';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from '@context/ThemeContext';
+import {AccountScreen} from '@screens/AccountScreen/AccountScreen';
+import {PredictionsScreen} from '@screens/PredictionsScreen/PredictionsScreen';
 import {PremiumScreen} from '@screens/PremiumScreen/PremiumScreen';
+import {SignInScreen} from '@screens/SignInScreen/SignInScreen';
 import {NotificationsScreen} from '@screens/NotificationsScreen/NotificationsScreen';
 import {TranscriptScreen} from '@screens/TranscriptScreen/TranscriptScreen';
 import {UnknownLinkScreen} from '@screens/UnknownLinkScreen/UnknownLinkScreen';
@@ -25,7 +28,10 @@ export function RootNavigator() {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Predictions" component={PredictionsScreen} />
         <Stack.Screen name="Premium" component={PremiumScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="Transcript" component={TranscriptScreen} />
         <Stack.Screen name="UnknownLink" component={UnknownLinkScreen} />

@@ -11,7 +11,9 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Account: undefined;
   Company: {symbol: string};
+  Predictions: undefined;
   Premium: undefined;
   Notifications: undefined;
   Transcript: {id: string; symbol: string};

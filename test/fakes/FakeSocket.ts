@@ -3,7 +3,7 @@ export class FakeSocket {
   readonly sentMessages: unknown[] = [];
   isClosed = false;
   onopen?: () => void;
-  onclose?: () => void;
+  onclose?: (event: {code: number}) => void;
   onmessage?: (event: {data: string}) => void;
 
   constructor(readonly url: string) {}
@@ -12,9 +12,9 @@ export class FakeSocket {
     this.sentMessages.push(JSON.parse(data));
   }
 
-  close(): void {
+  close(code = 1000): void {
     this.isClosed = true;
-    this.onclose?.();
+    this.onclose?.({code});
   }
 
   open(): void {

@@ -24,6 +24,8 @@ export interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Tells screen readers which button of a set is the current choice. */
+  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,6 +36,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isSelected,
   style,
 }: ButtonProps) {
   const {colors} = useTheme();
@@ -45,6 +48,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       aria-label={label}
       aria-busy={isLoading}
+      aria-selected={isSelected}
       style={[styles.button, variantStyles[variant], style]}>
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {!isLoading && icon && <Icon name={icon} size={20} color={color} />}

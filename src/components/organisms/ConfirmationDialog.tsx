@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {ScrollView, View} from 'react-native';
 import {t} from 'i18next';
 import {Button, type ButtonProps} from '@components/atoms/Button';
@@ -9,7 +10,7 @@ import {CARD_RADIUS} from '@constants/theme';
 import {createThemedStyles} from '@context/ThemeContext';
 import {Overlay} from './Overlay';
 
-interface ConfirmationDialogProps {
+interface ConfirmationDialogProps extends PropsWithChildren {
   isOpen: boolean;
   onClose(): void;
   icon: IconName;
@@ -28,6 +29,7 @@ export function ConfirmationDialog({
   body,
   confirmButton,
   errorText,
+  children,
 }: ConfirmationDialogProps) {
   const styles = useStyles();
   return (
@@ -39,6 +41,7 @@ export function ConfirmationDialog({
             {title}
           </Text>
           <Text color="textMuted">{body}</Text>
+          {children}
           {errorText && (
             <NoticeStrip
               tone="negative"

@@ -6,12 +6,14 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.clock import get_dev_time
 from dev.server import market_routes
 from dev.server.purchases import PURCHASE_OVERRIDES
+from quarterbell.core.logs import configure_logging
 from quarterbell.core.runtime import create_runtime
 from quarterbell.main import create_app
 from quarterbell.settings import Settings
 
 
 def create_dev_app() -> FastAPI:
+    configure_logging()
     app = create_app(create_runtime(Settings(), get_dev_time))
     app.dependency_overrides.update(PURCHASE_OVERRIDES)
     app.include_router(market_routes.router)

@@ -12,6 +12,7 @@ from sqlalchemy import make_url
 
 from dev.clock import get_dev_time
 from quarterbell.core.clock import get_exchange_date
+from quarterbell.core.logs import configure_logging
 from quarterbell.core.migrations import upgrade_database
 from quarterbell.core.runtime import Runtime, create_runtime
 from quarterbell.earnings.sync import list_dates, sync_earnings_dates
@@ -89,4 +90,5 @@ def _sync_first_announced_dates(runtime: Runtime) -> None:
 
 
 if __name__ == "__main__":
+    configure_logging()
     app()

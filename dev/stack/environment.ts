@@ -32,6 +32,7 @@ export function buildServerEnvironment({
     SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: '100',
     SIGN_IN_CODES_PER_CLIENT_PER_HOUR: '10000',
     DEV_CLOCK_OFFSET_SECONDS: String(clockOffsetSeconds),
+    LOG_LEVEL: 'WARNING',
     PYTHONUNBUFFERED: '1',
   };
 }

@@ -28,7 +28,7 @@ Prices, filings, ratings and calls keep loading in the background.
   mkdirSync('build', {recursive: true});
   processes.runPython(
     'scheduler',
-    'celery --quiet --app dev.server.worker beat --schedule build/celerybeat-schedule --loglevel warning',
+    'celery --quiet --app dev.server.worker beat --schedule build/celerybeat-schedule',
   );
 }
 

@@ -55,7 +55,7 @@ export async function startStack(
   await processes.runPython('seed', 'dev.server.seed calendar');
   processes.runPython(
     'worker',
-    'celery --quiet --app dev.server.worker worker --pool threads --concurrency 4 --loglevel warning',
+    'celery --quiet --app dev.server.worker worker --pool threads --concurrency 4',
   );
   await Promise.all([bundling, waitForResponse(getLoopbackUrl(ports.api))]);
 }

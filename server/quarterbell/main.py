@@ -11,6 +11,8 @@ from redis.asyncio import Redis
 
 from quarterbell.core.body_limit import BodyLimitMiddleware
 from quarterbell.core.errors import ErrorBody, register_error_handlers
+from quarterbell.core.logs import configure_logging
+from quarterbell.core.request_log import RequestLogMiddleware
 from quarterbell.core.runtime import REDIS_TIMEOUT_SECONDS, Runtime, get_process_runtime
 from quarterbell.features import list_routers
 
@@ -40,6 +42,7 @@ def build_api() -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in list_routers():
         app.include_router(router)
@@ -47,6 +50,10 @@ def build_api() -> FastAPI:
 
 
 def create_app(runtime: Runtime | None = None) -> FastAPI:
+    """Without `runtime`, the environment configures the connections and the logs."""
+    if runtime is None:
+        configure_logging()
+        runtime = get_process_runtime()
     app = build_api()
-    app.state.runtime = runtime or get_process_runtime()
+    app.state.runtime = runtime
     return app

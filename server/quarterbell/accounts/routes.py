@@ -1,22 +1,15 @@
 from http import HTTPStatus
-from typing import Annotated
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter
 
 from quarterbell.accounts import service, sign_in
 from quarterbell.accounts.auth import CallerDependency
 from quarterbell.accounts.schemas import CodeRequest, CodeVerification, SignIn, User
 from quarterbell.accounts.settings import SignInSettingsDependency
+from quarterbell.core.rate_limit import ClientHostDependency
 from quarterbell.core.runtime import RuntimeDependency
 
 router = APIRouter(tags=["accounts"])
-
-
-async def _get_client_host(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
-
-
-ClientHostDependency = Annotated[str, Depends(_get_client_host)]
 
 
 @router.post("/auth/code", status_code=HTTPStatus.NO_CONTENT)

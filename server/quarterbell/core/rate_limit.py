@@ -4,7 +4,9 @@ import math
 import time
 from functools import cache
 from http import HTTPStatus
+from typing import Annotated
 
+from fastapi import Depends, Request
 from limits import RateLimitItem
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
@@ -35,3 +37,11 @@ def enforce_rate_limit(runtime: Runtime, limit: RateLimitItem, *identifiers: str
     if not limiter.hit(limit, *identifiers):
         reset_time = limiter.get_window_stats(limit, *identifiers).reset_time
         raise RateLimitedError(limit, max(1, math.ceil(reset_time - time.time())))
+
+
+async def _get_client_host(request: Request) -> str:
+    """Behind a proxy, uvicorn takes this from X-Forwarded-For if it trusts the proxy."""
+    return request.client.host if request.client else "unknown"
+
+
+ClientHostDependency = Annotated[str, Depends(_get_client_host)]

@@ -1,7 +1,8 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Response
 
+from quarterbell.core.rate_limit import ClientHostDependency
 from quarterbell.core.runtime import RuntimeDependency
 from quarterbell.summaries import service
 from quarterbell.summaries.schemas import PendingSummary, TranscriptSummary
@@ -18,14 +19,13 @@ router = APIRouter(tags=["transcripts"])
 def request_summary(
     runtime: RuntimeDependency,
     transcript_id: TranscriptIdParameter,
-    request: Request,
+    client_host: ClientHostDependency,
     response: Response,
 ) -> TranscriptSummary | PendingSummary:
     """Return the stored summary, or 202 while it is built. Repeat the request to poll.
 
     When no summary can be built, the reply is 422 with the code `summary_unavailable`.
     """
-    client_host = request.client.host if request.client else "unknown"
     result = service.request_summary(runtime, transcript_id, client_host)
     if isinstance(result, PendingSummary):
         response.status_code = HTTPStatus.ACCEPTED

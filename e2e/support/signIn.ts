@@ -41,3 +41,13 @@ export async function signIn(phone: Phone, email: string): Promise<void> {
   await codeField.fill(await readCode(email));
   await expect(codeField).toBeHidden();
 }
+
+/** Signs a guest in from the More tab. */
+export async function signInFromMore(
+  phone: Phone,
+  email: string,
+): Promise<void> {
+  await phone.openTab('More');
+  await phone.tap('Sign in to start');
+  await signIn(phone, email);
+}

@@ -1,4 +1,5 @@
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
+import {listCompanies} from '@api/cachedCompanies';
 import type {CalendarItem, PageCalendarItem} from '@api/schema';
 
 function isListed(report: CalendarItem, date: unknown): boolean {
@@ -53,15 +54,6 @@ export function applyEarnings(
   queryClient.invalidateQueries({
     queryKey: ['companies'],
     predicate: ({state}) =>
-      listSymbols(state.data).some(symbol => symbols.has(symbol)),
+      listCompanies(state.data).some(({symbol}) => symbols.has(symbol)),
   });
-}
-
-/** The companies in a cached response, which is one company or a page of them. */
-function listSymbols(data: unknown): string[] {
-  const {symbol, items = []} = (data ?? {}) as {
-    symbol?: string;
-    items?: unknown[];
-  };
-  return symbol ? [symbol] : items.flatMap(listSymbols);
 }

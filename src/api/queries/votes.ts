@@ -1,10 +1,8 @@
 import {useMutation, useQuery, type QueryClient} from '@tanstack/react-query';
 import {useRuntime} from '@context/RuntimeContext';
 import {useUser} from '@hooks/useUser';
-import {getBody, type ApiClient} from '../client';
+import {getBody, MAX_PAGE_SIZE, type ApiClient} from '../client';
 import type {Prediction, Tally, VoteChoice} from '../schema';
-
-const PREDICTION_PAGE_SIZE = 2000;
 
 /** Tallies are under this key too, because the server withholds them per user. */
 export function getVotesKey(userId: string | undefined) {
@@ -72,7 +70,7 @@ async function fetchPredictions(
   cursor?: string,
 ): Promise<Prediction[]> {
   const {items, nextCursor} = await getBody(
-    api.GET('/votes', {params: {query: {limit: PREDICTION_PAGE_SIZE, cursor}}}),
+    api.GET('/votes', {params: {query: {limit: MAX_PAGE_SIZE, cursor}}}),
   );
   return nextCursor === null
     ? items

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 import {t} from 'i18next';
 import {getVotesKey, usePredictionsQuery} from '@api/queries/votes';
 import type {Prediction} from '@api/schema';
@@ -12,10 +12,10 @@ import {
 import {ListScreen} from '@components/templates/ListScreen';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {useRuntime} from '@context/RuntimeContext';
+import {useLocalSearch} from '@hooks/useLocalSearch';
 import {useOpenCompany} from '@hooks/useOpenCompany';
 import {useUser} from '@hooks/useUser';
 import type {StackScreenProps} from '@navigation/routes';
-import {createSearch} from '@utils/search';
 import {toPredictionSections} from './mappers';
 import {PredictionRow} from './partials/PredictionRow';
 
@@ -28,20 +28,19 @@ function getPredictionKey({event}: Prediction): string {
   return event.id;
 }
 
+function getSearchFields({event}: Prediction): string[] {
+  return [event.symbol, event.name];
+}
+
 function PredictionList({userId, onOpenCalendar}: PredictionListProps) {
   const {queryClient} = useRuntime();
   const openCompany = useOpenCompany();
   const query = usePredictionsQuery(userId);
-  const [search, setSearch] = useState('');
-  const searchPredictions = useMemo(
-    () =>
-      createSearch(query.data ?? [], ({event}) => [event.symbol, event.name]),
-    [query.data],
+  const {search, setSearch, matches} = useLocalSearch(
+    query.data,
+    getSearchFields,
   );
-  const sections = useMemo(
-    () => toPredictionSections(searchPredictions(search)),
-    [searchPredictions, search],
-  );
+  const sections = useMemo(() => toPredictionSections(matches), [matches]);
   const renderRow = useCallback(
     (prediction: Prediction) => (
       <PredictionRow prediction={prediction} onPress={openCompany} />

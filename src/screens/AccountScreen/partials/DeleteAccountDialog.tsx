@@ -1,4 +1,3 @@
-import {Linking} from 'react-native';
 import {useMutation} from '@tanstack/react-query';
 import {t} from 'i18next';
 import {getErrorText} from '@api/ApiError';
@@ -7,6 +6,7 @@ import {Button} from '@components/atoms/Button';
 import {NoticeStrip} from '@components/molecules/NoticeStrip';
 import {ConfirmationDialog} from '@components/organisms/ConfirmationDialog';
 import {useRuntime} from '@context/RuntimeContext';
+import {useOpenUrl} from '@hooks/useOpenUrl';
 import {useShowToast} from '@hooks/useShowToast';
 import {deleteAccount} from '@src/account/signOut';
 
@@ -22,6 +22,7 @@ export function DeleteAccountDialog({
   onClose,
 }: DeleteAccountDialogProps) {
   const runtime = useRuntime();
+  const openUrl = useOpenUrl();
   const showToast = useShowToast();
   const mutation = useMutation({
     mutationFn: () => deleteAccount(runtime, user.id),
@@ -60,7 +61,7 @@ export function DeleteAccountDialog({
           <Button
             variant="link"
             label={t('account.manage')}
-            onPress={() => Linking.openURL(runtime.services.billing.manageUrl)}
+            onPress={() => openUrl(runtime.services.billing.manageUrl)}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {t} from 'i18next';
 import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
@@ -6,6 +6,7 @@ import {Icon} from '@components/atoms/Icon';
 import {Text} from '@components/atoms/Text';
 import {TextField} from '@components/molecules/TextField';
 import {useServices} from '@context/RuntimeContext';
+import {useOpenUrl} from '@hooks/useOpenUrl';
 import type {SignInState} from '../useSignInScreen';
 
 const BENEFITS = [
@@ -16,6 +17,7 @@ const BENEFITS = [
 
 export function EmailStep({signIn}: {signIn: SignInState}) {
   const {config} = useServices();
+  const openUrl = useOpenUrl();
   return (
     <>
       <TextField
@@ -52,12 +54,12 @@ export function EmailStep({signIn}: {signIn: SignInState}) {
         <Button
           variant="link"
           label={t('signIn.terms')}
-          onPress={() => Linking.openURL(config.termsUrl)}
+          onPress={() => openUrl(config.termsUrl)}
         />
         <Button
           variant="link"
           label={t('signIn.privacy')}
-          onPress={() => Linking.openURL(config.privacyUrl)}
+          onPress={() => openUrl(config.privacyUrl)}
         />
       </View>
     </>

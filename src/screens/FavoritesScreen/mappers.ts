@@ -1,0 +1,79 @@
+import {t} from 'i18next';
+import type {CalendarItem, CompanyOverview} from '@api/schema';
+import type {ListSection} from '@components/templates/ListScreen';
+import {addDays, formatWeek, getWeekStart} from '@utils/dates';
+import {groupBy} from '@utils/groupBy';
+import {isAwaitingResults} from '@utils/reports';
+
+/** Reports after this many weeks share one section. */
+const NAMED_WEEK_COUNT = 4;
+const SESSION_ORDER = {bmo: 0, amc: 1, unknown: 2};
+
+/** `company` is absent until its overview has loaded. */
+export interface Favorite {
+  symbol: string;
+  company?: CompanyOverview;
+}
+
+export function getNextReport({company}: Favorite): CalendarItem | null {
+  return company?.isCovered ? company.nextReport : null;
+}
+
+/** Favorites without an overview sort first, and those without a date last. */
+function getSortKey(favorite: Favorite): string {
+  if (favorite.company === undefined) {
+    return '0';
+  }
+  const report = getNextReport(favorite);
+  return report ? `1 ${report.date} ${SESSION_ORDER[report.session]}` : '2';
+}
+
+export function sortByNextReport(favorites: Favorite[]): Favorite[] {
+  return [...favorites].sort(
+    (first, second) =>
+      getSortKey(first).localeCompare(getSortKey(second)) ||
+      first.symbol.localeCompare(second.symbol),
+  );
+}
+
+export function findUpNext(
+  sortedFavorites: readonly Favorite[],
+  today: string,
+): CalendarItem | undefined {
+  return sortedFavorites
+    .flatMap(favorite => getNextReport(favorite) ?? [])
+    .find(({date}) => date >= today);
+}
+
+function getSectionTitle(favorite: Favorite, today: string): string {
+  const report = getNextReport(favorite);
+  if (report === null) {
+    return t(favorite.company ? 'report.noDate' : 'favorites.justAdded');
+  }
+  if (isAwaitingResults(report, today)) {
+    return t('report.awaitingResults');
+  }
+  return report.date < addDays(getWeekStart(today), NAMED_WEEK_COUNT * 7)
+    ? formatWeek(getWeekStart(report.date), today)
+    : t('favorites.later');
+}
+
+export function toWeekSections(
+  sortedFavorites: readonly Favorite[],
+  today: string,
+): ListSection<Favorite>[] {
+  const groups = groupBy(sortedFavorites, item => getSectionTitle(item, today));
+  return [...groups].map(([title, items]) => ({
+    key: title,
+    header: {
+      title,
+      detail: t(
+        items.some(getNextReport) ? 'report.count' : 'favorites.count',
+        {
+          count: items.length,
+        },
+      ),
+    },
+    items,
+  }));
+}

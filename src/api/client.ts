@@ -4,6 +4,7 @@ import {ApiError} from './ApiError';
 import type {paths} from './schema';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
+export const MAX_PAGE_SIZE = 2000;
 
 export type ApiClient = Client<paths>;
 

@@ -3,6 +3,14 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from '@context/ThemeContext';
 import {AccountScreen} from '@screens/AccountScreen/AccountScreen';
+import {AppearanceScreen} from '@screens/AppearanceScreen/AppearanceScreen';
+import {CompanyScreen} from '@screens/CompanyScreen/CompanyScreen';
+import {FilingScreen} from '@screens/FilingScreen/FilingScreen';
+import {GlossaryIndustryScreen} from '@screens/GlossaryScreen/GlossaryIndustryScreen';
+import {GlossaryScreen} from '@screens/GlossaryScreen/GlossaryScreen';
+import {HolidaysScreen} from '@screens/HolidaysScreen/HolidaysScreen';
+import {AddFavoriteScreen} from '@screens/AddFavoriteScreen/AddFavoriteScreen';
+import {ImportScreen} from '@screens/ImportScreen/ImportScreen';
 import {PredictionsScreen} from '@screens/PredictionsScreen/PredictionsScreen';
 import {PremiumScreen} from '@screens/PremiumScreen/PremiumScreen';
 import {SignInScreen} from '@screens/SignInScreen/SignInScreen';
@@ -29,6 +37,22 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Appearance" component={AppearanceScreen} />
+        <Stack.Screen
+          name="Company"
+          component={CompanyScreen}
+          // A full-screen back swipe would compete with scrubbing the price chart.
+          options={{fullScreenGestureEnabled: false}}
+        />
+        <Stack.Screen name="Filing" component={FilingScreen} />
+        <Stack.Screen
+          name="GlossaryIndustry"
+          component={GlossaryIndustryScreen}
+        />
+        <Stack.Screen name="Glossary" component={GlossaryScreen} />
+        <Stack.Screen name="Holidays" component={HolidaysScreen} />
+        <Stack.Screen name="AddFavorite" component={AddFavoriteScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Predictions" component={PredictionsScreen} />
         <Stack.Screen name="Premium" component={PremiumScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

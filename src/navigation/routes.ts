@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {FilingItem} from '@api/schema';
 
 export type TabParamList = {
   Calendar: {date?: string} | undefined;
@@ -12,7 +13,14 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Account: undefined;
+  AddFavorite: undefined;
+  Import: undefined;
+  Appearance: undefined;
   Company: {symbol: string};
+  Filing: {filing: FilingItem};
+  Glossary: undefined;
+  GlossaryIndustry: {industry: string};
+  Holidays: undefined;
   Predictions: undefined;
   Premium: undefined;
   Notifications: undefined;

@@ -13,6 +13,7 @@ const DATE_FORMATS = {
   weekday: 'ddd',
   weekdayLong: 'dddd',
   dayOfMonth: 'D',
+  month: 'MMM',
   monthDay: 'MMM D',
   monthDayYear: 'MMM D, YYYY',
   monthYear: 'MMMM YYYY',

@@ -8,13 +8,12 @@ import {useRuntime} from '@context/RuntimeContext';
 import {useToday} from '@hooks/useToday';
 import {addDays, getWeekStart} from '@utils/dates';
 import {getPastWindowStart, type PastWindow} from '@utils/pastWindow';
-import {getBody, type ApiClient} from '../client';
+import {getBody, MAX_PAGE_SIZE, type ApiClient} from '../client';
 import type {CapClass} from '../schema';
 
 /** The server lists reports this far ahead. */
 export const UPCOMING_DAY_COUNT = 90;
 
-const DAY_PAGE_SIZE = 2000;
 const PAST_PAGE_SIZE = 100;
 
 export interface CalendarFilter {
@@ -31,7 +30,7 @@ export function getDayReportsOptions(api: ApiClient, date: string) {
     queryFn: () =>
       getBody(
         api.GET('/calendar', {
-          params: {query: {from: date, to: date, limit: DAY_PAGE_SIZE}},
+          params: {query: {from: date, to: date, limit: MAX_PAGE_SIZE}},
         }),
       ),
   });

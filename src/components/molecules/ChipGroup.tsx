@@ -17,7 +17,7 @@ interface ChipGroupProps<Value extends string> {
   label: string;
   options: readonly ChipOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A single-choice row that scrolls through the gutters to the screen edges. */

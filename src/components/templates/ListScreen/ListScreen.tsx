@@ -44,6 +44,8 @@ export interface ListScreenProps<Item> extends ScreenProps {
   };
   /** Shown under the search field. Both slide away and return on an upward scroll. */
   filters?: ReactNode;
+  /** The top row of the first card. It stays on screen while the other rows scroll. */
+  tableHeader?: ReactNode;
   /** Shown when the list has loaded with no rows and no search text. */
   empty?: ReactNode;
   footer?: ReactNode;
@@ -81,13 +83,15 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
     [sections, getItemKey, hasAds],
   );
 
+  const hasTableHeader = Boolean(props.tableHeader) && entries.length > 0;
+
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [props.resetKey, searchText]);
 
   const renderEntry = useCallback(
-    ({item: entry}: {item: ListEntry<Item>}) => {
+    ({item: entry, index}: {item: ListEntry<Item>; index: number}) => {
       switch (entry.type) {
         case 'header':
           return <SectionHeader {...entry.header} />;
@@ -95,13 +99,15 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
           return <AdSlot />;
         case 'row':
           return (
-            <RowFrame isFirst={entry.isFirst} isLast={entry.isLast}>
+            <RowFrame
+              isFirst={entry.isFirst && !(hasTableHeader && index === 0)}
+              isLast={entry.isLast}>
               {renderItem(entry.item)}
             </RowFrame>
           );
       }
     },
-    [renderItem],
+    [renderItem, hasTableHeader],
   );
 
   function loadNextPage() {
@@ -130,13 +136,18 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
       <View style={styles.viewport}>
         <Animated.View
           onLayout={controls.onControlsLayout}
-          style={[
-            styles.controls,
-            Boolean(search || filters) && styles.spaced,
-            controls.controlsStyle,
-          ]}>
-          {search && <SearchField {...search} />}
-          {filters}
+          style={[styles.controls, controls.controlsStyle]}>
+          <View style={Boolean(search || filters) && styles.spaced}>
+            {search && <SearchField {...search} />}
+            {filters}
+          </View>
+          {hasTableHeader && (
+            <View onLayout={controls.onTableHeaderLayout}>
+              <RowFrame isFirst isLast={false}>
+                {props.tableHeader}
+              </RowFrame>
+            </View>
+          )}
         </Animated.View>
         <AnimatedFlashList
           ref={listRef}

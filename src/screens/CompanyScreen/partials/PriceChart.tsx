@@ -1,10 +1,6 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import {GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Circle, Line} from 'react-native-svg';
 import {t} from 'i18next';
 import {useTheme} from '@context/ThemeContext';
@@ -12,12 +8,10 @@ import {formatDate} from '@utils/dates';
 import {formatDollars, formatSignedPercent} from '@utils/numbers';
 import type {PricePoint} from '../priceSeries';
 import {createScale, getExtent} from '../scales';
+import {useScrubGesture} from '../useScrubGesture';
 import {MARKER_RADIUS, PriceLine} from './PriceLine';
 
 export const PRICE_CHART_HEIGHT = 124;
-
-const DRAG_THRESHOLD = 8;
-const HOLD_DURATION_MS = 200;
 
 interface PriceChartProps {
   points: PricePoint[];
@@ -59,24 +53,7 @@ export function PriceChart({points, scrubIndex, onScrub}: PriceChartProps) {
     onScrub(Math.min(Math.max(index, 0), lastIndex));
   }
 
-  const scrubConfig = {
-    runOnJS: true,
-    onActivate: scrubTo,
-    onUpdate: scrubTo,
-    onDeactivate: () => onScrub(null),
-  };
-  // A sideways drag or a hold scrubs. A vertical drag fails both and scrolls the screen.
-  const drag = usePanGesture({
-    ...scrubConfig,
-    testID: 'price-chart-drag',
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-  });
-  const hold = usePanGesture({
-    ...scrubConfig,
-    activateAfterLongPress: HOLD_DURATION_MS,
-  });
-  const gesture = useCompetingGestures(drag, hold);
+  const gesture = useScrubGesture(scrubTo, () => onScrub(null));
   const cursor = scrubIndex === null ? undefined : positions[scrubIndex];
 
   return (

@@ -1,5 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {advanceTime} from './TestDevice';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {advanceTime, type TestDevice} from './TestDevice';
 
 type Name = string | RegExp;
 
@@ -35,4 +35,11 @@ export function listRowSymbols(): string[] {
   return screen
     .queryAllByRole('button', {name: /^[A-Z][A-Z0-9.]*, /})
     .map(row => row.props.accessibilityLabel.split(',')[0]);
+}
+
+/** Opens a deep link in the running app, as a tap on a notification does. */
+export async function openLink(device: TestDevice, url: string): Promise<void> {
+  act(() => device.services.notifier.press(url));
+  await advanceTime();
+  await advanceTime();
 }

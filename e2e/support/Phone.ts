@@ -69,6 +69,14 @@ export class Phone {
     await this.tap(new RegExp(`^${symbol}, `));
   }
 
+  /** Opens a deep link in the running app, as a tap on a notification does. */
+  async openLink(url: string): Promise<void> {
+    await this.page.evaluate(
+      link => window.devTools.services.notifier.press(link),
+      url,
+    );
+  }
+
   async scrollBy(distance: number): Promise<void> {
     await this.page.mouse.move(
       160,

@@ -1,5 +1,6 @@
 import {getFollowedCompaniesOptions} from '@api/queries/followedCompanies';
 import {syncAlerts} from '../alerts/sync';
+import {syncFavorites} from '../favorites/sync';
 import {submitUnsentPurchases} from '../premium/purchases';
 import type {AppRuntime} from '../runtime';
 import {reconcileDevice} from './reconcileDevice';
@@ -8,6 +9,7 @@ import {reconcileDevice} from './reconcileDevice';
 export async function refreshInBackground(runtime: AppRuntime): Promise<void> {
   await runtime.load();
   await Promise.allSettled([
+    syncFavorites(runtime),
     syncAlerts(runtime),
     submitUnsentPurchases(runtime),
   ]);

@@ -16,7 +16,7 @@ import {
 } from './account/session';
 import {createAlertsStore, type AlertsStore} from './alerts/store';
 import {watchUserChanges} from './account/sync';
-import {createFavoritesStore, type FavoritesState} from './favorites/store';
+import {createFavoritesStore, type FavoritesStore} from './favorites/store';
 import {LiveConnection} from './live/LiveConnection';
 import {createPurchasesStore, type PurchasesState} from './premium/store';
 
@@ -28,7 +28,7 @@ export interface AppRuntime {
   queryClient: QueryClient;
   session: Session;
   alerts: AlertsStore;
-  favorites: PersistedStore<FavoritesState>;
+  favorites: FavoritesStore;
   preferences: PersistedStore<Preferences>;
   purchases: PersistedStore<PurchasesState>;
   toasts: StoreApi<ToastState>;

@@ -2,6 +2,7 @@ import type {CalendarItem, Tally} from '../../src/api/schema';
 import {
   callApi,
   castVote,
+  createClosedReport,
   createToken,
   pickOpenReport,
   pickSmallReport,
@@ -39,22 +40,14 @@ test('acceptance check 5: Guest vote', async ({phone}) => {
 });
 
 test('acceptance check 6: Voting closed', async ({phone}) => {
-  const report = await pickSmallReport(
-    ({date, session}) => date === '2027-01-27' && session === 'bmo',
-  );
-  const tally = await getTally(report);
+  const report = await createClosedReport(['beat', 'beat', 'miss']);
 
   await phone.openCompany(report.symbol);
 
   await expect(phone.getButton('Beat')).toBeDisabled();
   await expect(phone.getButton('Miss')).toBeDisabled();
-  await expect(
-    phone.getText(
-      tally.beatPercent === null
-        ? 'No votes yet'
-        : `${tally.beatPercent}% Beat`,
-    ),
-  ).toBeVisible();
+  await expect(phone.getText(/This is the final split/)).toBeVisible();
+  await expectSplit(phone, await getTally(report));
 });
 
 test('another investor’s vote moves the open split', async ({phone}) => {

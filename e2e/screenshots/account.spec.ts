@@ -1,5 +1,6 @@
 import {
   castVote,
+  createClosedReport,
   createToken,
   pickOpenReport,
   publishResult,
@@ -37,6 +38,13 @@ test('prediction panel', async ({phone}) => {
   await phone.setNetwork('offline');
   await phone.getText(/^You can change your vote/).scrollIntoViewIfNeeded();
   await phone.capture('prediction-offline');
+});
+
+test('closed prediction panel', async ({phone}) => {
+  const report = await createClosedReport(['beat', 'beat', 'miss']);
+  await phone.openCompany(report.symbol);
+  await phone.getText(/This is the final split/).scrollIntoViewIfNeeded();
+  await phone.capture('prediction-closed');
 });
 
 test('prediction record', async ({phone}) => {

@@ -1,12 +1,15 @@
 import {getLoopbackUrl} from '../../dev/ports';
 import type {
   CalendarItem,
+  CompanyOverview,
   PageCompanyOverview,
   SignIn,
   VoteChoice,
 } from '../../src/api/schema';
 import {createEmail, readCode} from './signIn';
-import {TEST_PORTS} from './stack';
+import {START_TIME, TEST_PORTS} from './stack';
+
+const DAY_MS = 86_400_000;
 
 /** Calls the test stack's API as another client would. `route` is such as `GET /account`. */
 export async function callApi<Reply>(
@@ -47,14 +50,15 @@ export async function castVote(
 
 /** A random small company's next report, so that reruns and parallel tests rarely share one. */
 export async function pickSmallReport(
-  isEligible: (report: CalendarItem) => boolean,
+  isEligible: (report: CalendarItem, company: CompanyOverview) => boolean,
 ): Promise<CalendarItem> {
   const {items} = await callApi<PageCompanyOverview>(
     'GET /companies?cap=small&limit=2000',
   );
-  const reports = items
-    .flatMap(({nextReport}) => nextReport ?? [])
-    .filter(report => report.epsEstimate !== null && isEligible(report));
+  const reports = items.flatMap(company => {
+    const report = company.nextReport;
+    return report?.epsEstimate && isEligible(report, company) ? [report] : [];
+  });
   const report = reports[Math.floor(Math.random() * reports.length)];
   if (report === undefined) {
     throw new Error('No small company has an eligible next report');
@@ -64,9 +68,33 @@ export async function pickSmallReport(
 
 /** A report that stays open for voting throughout the test run. */
 export function pickOpenReport(): Promise<CalendarItem> {
-  return pickSmallReport(({date}) => date >= '2027-02-01');
+  return pickSmallReport(
+    ({date, session}) => date >= '2027-02-01' && session !== 'unknown',
+  );
 }
 
 export async function publishResult({symbol}: CalendarItem): Promise<void> {
   await callApi('POST /dev/publish-result', {symbol});
+}
+
+/**
+ * Casts `choices` on an open report and moves it to today. With an unknown session its voting
+ * closed at 09:30, while a company that reports after the close has no result until 16:05.
+ */
+export async function createClosedReport(
+  choices: VoteChoice[],
+): Promise<CalendarItem> {
+  const report = await pickSmallReport(
+    ({date, session}, {lastReport}) =>
+      date > '2027-01-27' &&
+      date < '2027-03-27' &&
+      session === 'unknown' &&
+      lastReport?.session === 'amc',
+  );
+  for (const choice of choices) {
+    await castVote(report, choice, await createToken());
+  }
+  const dayCount = Math.floor((START_TIME - Date.parse(report.date)) / DAY_MS);
+  await callApi('POST /dev/move-date', {symbol: report.symbol, dayCount});
+  return report;
 }

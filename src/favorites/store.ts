@@ -3,6 +3,7 @@ import {
   createPersistedStore,
   type PersistedStore,
 } from '@stores/createPersistedStore';
+import {createSerialRunner, type SerialRunner} from '@utils/createSerialRunner';
 
 export const GUEST_OWNER = 'guest';
 export const MAX_FAVORITE_COUNT = 200;
@@ -19,14 +20,19 @@ export interface FavoritesState {
   overflowSymbols: string[];
 }
 
-export function createFavoritesStore(
-  storage: KeyValueStorage,
-): PersistedStore<FavoritesState> {
-  return createPersistedStore<FavoritesState>(storage, 'favorites', {
-    confirmedSymbols: [],
-    editsByOwner: {},
-    overflowSymbols: [],
-  });
+export type FavoritesStore = PersistedStore<FavoritesState> & {
+  runSync: SerialRunner;
+};
+
+export function createFavoritesStore(storage: KeyValueStorage): FavoritesStore {
+  return {
+    ...createPersistedStore<FavoritesState>(storage, 'favorites', {
+      confirmedSymbols: [],
+      editsByOwner: {},
+      overflowSymbols: [],
+    }),
+    runSync: createSerialRunner(),
+  };
 }
 
 /** The confirmed list with the owner's edits applied, in alphabetical order. */
@@ -44,7 +50,7 @@ export function listFavoriteSymbols(
 
 /** Replaces the unsent edits of `owner` with the result of `update`. */
 export function updateEdits(
-  store: PersistedStore<FavoritesState>,
+  store: FavoritesStore,
   owner: string,
   update: (edits: FavoriteEdits) => FavoriteEdits,
 ): void {

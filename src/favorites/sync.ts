@@ -5,8 +5,6 @@ import type {FavoriteList} from '@api/schema';
 import type {AppRuntime} from '../runtime';
 import {MAX_FAVORITE_COUNT, updateEdits, type FavoriteEdits} from './store';
 
-const lastSyncs = new WeakMap<AppRuntime, Promise<void>>();
-
 function exchangeEdits(
   api: ApiClient,
   edits: FavoriteEdits,
@@ -40,7 +38,7 @@ function reportOverflow(
   }
 }
 
-async function runSync(runtime: AppRuntime): Promise<void> {
+async function syncOnce(runtime: AppRuntime): Promise<void> {
   const {api, favorites, session} = runtime;
   const userId = session.store.getState().user?.id;
   if (userId === undefined) {
@@ -68,13 +66,11 @@ async function runSync(runtime: AppRuntime): Promise<void> {
  * the edits stay stored for the next call. Calls run in order, so an old reply cannot win.
  */
 export function syncFavorites(runtime: AppRuntime): Promise<void> {
-  const sync = (lastSyncs.get(runtime) ?? Promise.resolve())
-    .then(() => runSync(runtime))
+  return runtime.favorites
+    .runSync(() => syncOnce(runtime))
     .catch(error => {
       if (!(error instanceof ApiError)) {
         runtime.services.crashReporter.reportError(error);
       }
     });
-  lastSyncs.set(runtime, sync);
-  return sync;
 }

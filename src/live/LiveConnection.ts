@@ -5,6 +5,8 @@ export type ServerMessage = LiveProtocol['serverMessage'];
 
 export interface LiveListener {
   onMessage(message: ServerMessage): void;
+  /** A socket other than the first is ready, so messages can have been missed. */
+  onReconnect(): void;
   onUnauthorized(): void;
 }
 
@@ -26,6 +28,7 @@ export class LiveConnection {
   private readonly subscriberCounts = new Map<string, number>();
   private socket: WebSocket | null = null;
   private retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  private socketCount = 0;
   private failureCount = 0;
   private state: 'closed' | 'open' | 'ready' = 'closed';
 
@@ -42,6 +45,7 @@ export class LiveConnection {
       `${config.apiUrl.replace(/^http/, 'ws')}/live`,
     );
     this.socket = socket;
+    this.socketCount += 1;
     socket.onopen = () => {
       if (this.socket === socket) {
         this.state = 'open';
@@ -103,14 +107,18 @@ export class LiveConnection {
   }
 
   private handleMessage(message: ServerMessage, listener: LiveListener): void {
-    if (message.type === 'ready') {
-      this.state = 'ready';
-      this.failureCount = 0;
-      for (const topic of this.subscriberCounts.keys()) {
-        this.send({type: 'subscribe', topic});
-      }
+    if (message.type !== 'ready') {
+      listener.onMessage(message);
+      return;
     }
-    listener.onMessage(message);
+    this.state = 'ready';
+    this.failureCount = 0;
+    for (const topic of this.subscriberCounts.keys()) {
+      this.send({type: 'subscribe', topic});
+    }
+    if (this.socketCount > 1) {
+      listener.onReconnect();
+    }
   }
 
   private handleClose(code: number | undefined, listener: LiveListener): void {

@@ -61,18 +61,9 @@ function refetchLiveData(runtime: AppRuntime): void {
 /** Keeps the socket open while the app is in the foreground and online. Returns the stop function. */
 export function startLiveUpdates(runtime: AppRuntime): () => void {
   const {live, services, session, toasts} = runtime;
-  let hasMissedMessages = false;
-
   const listener: LiveListener = {
-    onMessage(message) {
-      if (message.type !== 'ready') {
-        applyMessage(runtime, message);
-      } else if (hasMissedMessages) {
-        refetchLiveData(runtime);
-      }
-      // Every later `ready` follows a disconnection.
-      hasMissedMessages = true;
-    },
+    onMessage: message => applyMessage(runtime, message),
+    onReconnect: () => refetchLiveData(runtime),
     onUnauthorized() {
       session.end().catch(services.crashReporter.reportError);
       toasts.getState().showToast({message: t('errors.session_expired')});

@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {t} from 'i18next';
 import {IconButton} from '@components/atoms/IconButton';
 import {useRuntime} from '@context/RuntimeContext';
@@ -19,6 +20,8 @@ export function FavoriteButton({symbol, isPlain}: FavoriteButtonProps) {
   function addSymbol() {
     const overflowSymbols = addFavorites(runtime, [symbol]);
     if (overflowSymbols.length > 0) {
+      // An open keyboard covers the toast.
+      Keyboard.dismiss();
       showToast({
         message: t('favorites.limitReached', {limit: MAX_FAVORITE_COUNT}),
       });

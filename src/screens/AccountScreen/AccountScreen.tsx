@@ -17,6 +17,8 @@ import {useUser} from '@hooks/useUser';
 import {DeleteAccountDialog} from './partials/DeleteAccountDialog';
 import {SignOutDialog} from './partials/SignOutDialog';
 
+const LINE_BREAK_OPPORTUNITY = '\u200B';
+
 function AccountDetails({user}: {user: User}) {
   const [openDialog, setOpenDialog] = useState<'signOut' | 'delete'>();
   const favoriteCount = useFavoriteSymbols().size;
@@ -46,7 +48,7 @@ function AccountDetails({user}: {user: User}) {
           {t('account.signedInAs')}
         </Text>
         <Text variant="heading" color="onHero">
-          {user.email}
+          {user.email.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}
         </Text>
         <StatRow stats={stats} isOnHero />
       </Card>

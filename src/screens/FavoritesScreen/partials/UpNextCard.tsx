@@ -51,7 +51,7 @@ export function UpNextCard({report}: {report: CalendarItem}) {
         <View style={styles.company}>
           <LogoTile symbol={report.symbol} logoUrl={report.logoUrl} />
           <View style={styles.names}>
-            <Text variant="heading" color="onHero" isCompact>
+            <Text variant="heading" color="onHero">
               {report.name}
             </Text>
             <Text variant="caption" color="onHeroMuted">

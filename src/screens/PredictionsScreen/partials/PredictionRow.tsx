@@ -18,17 +18,21 @@ interface PredictionRowProps {
   onPress(symbol: string): void;
 }
 
-/** The report's outcome once there is one, and the crowd's vote before that. */
-function getDetail({event, tally}: Prediction): string | undefined {
+/** The report's outcome once there is one, and the share of equal votes before that. */
+function getDetail({event, choice, tally}: Prediction): string | undefined {
   if (event.status === 'cancelled') {
     return t('predictions.cancelled');
   }
   if (event.status === 'reported') {
-    return getOutcomeBadge(event)?.label;
+    const outcome = getOutcomeBadge(event)?.label;
+    return outcome && t('predictions.outcome', {outcome});
   }
   return tally.beatPercent === null
     ? undefined
-    : t('predictions.crowdVote', {percent: tally.beatPercent});
+    : t('predictions.crowdVote', {
+        percent:
+          choice === 'beat' ? tally.beatPercent : 100 - tally.beatPercent,
+      });
 }
 
 export const PredictionRow = memo(function PredictionRowContent({

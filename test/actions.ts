@@ -30,10 +30,18 @@ export async function search(text: string): Promise<void> {
   await advanceTime();
 }
 
+/** The list recycles its cells, so their order in the tree is not their order on screen. */
+function getCellIndex(
+  element: ReturnType<typeof screen.getByRole> | null,
+): number {
+  return element ? (element.props.index ?? getCellIndex(element.parent)) : 0;
+}
+
 /** The symbols of the visible company rows, from the top. */
 export function listRowSymbols(): string[] {
   return screen
     .queryAllByRole('button', {name: /^[A-Z][A-Z0-9.]*, /})
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
     .map(row => row.props.accessibilityLabel.split(',')[0]);
 }
 

@@ -54,3 +54,23 @@ test('loading and offline', async ({phone}) => {
   await phone.setNetwork('offline');
   await phone.capture('company-offline');
 });
+
+test('a long name and an unknown symbol', async ({phone}) => {
+  await phone.openLink('quarterbell://company/brk-b');
+  await expect(phone.getButton('Share BRK.B')).toBeVisible();
+  await phone.capture('company-long-name');
+  await phone.openLink('quarterbell://company/NOPE');
+  await expect(phone.getText('We don’t cover NOPE')).toBeVisible();
+  await phone.capture('company-unknown');
+});
+
+test('the highest price', async ({phone}) => {
+  await phone.openTab('Screener');
+  await phone.tap('Sort by price');
+  await phone.capture('screener-highest-prices');
+  await phone.tap(/, price \d,\d{3}, /);
+  await expect(
+    phone.page.getByRole('img', {name: /^Price chart/}),
+  ).toBeVisible();
+  await phone.capture('company-four-digit-price');
+});

@@ -16,7 +16,10 @@ export const test = baseTest.extend<Fixtures>({
     const phone = new Phone(page, project.name.replace(' ', '/'));
     await page.addInitScript(scale => {
       const preferences = {state: {textScale: scale}, version: 1};
-      localStorage.preferences ??= JSON.stringify(preferences);
+      // The script also runs in the filing viewer's frame.
+      if (window === window.top) {
+        localStorage.preferences ??= JSON.stringify(preferences);
+      }
     }, textScale);
     await phone.launch();
     await provide(phone);

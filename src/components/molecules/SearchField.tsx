@@ -3,10 +3,16 @@ import {t} from 'i18next';
 import {Icon} from '@components/atoms/Icon';
 import {IconButton} from '@components/atoms/IconButton';
 import {CONTROL_RADIUS, FONTS, TOUCH_TARGET} from '@constants/theme';
-import {createThemedStyles, useTheme} from '@context/ThemeContext';
+import {
+  createThemedStyles,
+  useTextScale,
+  useTheme,
+} from '@context/ThemeContext';
 
 /** The API refuses longer search text. */
 const MAX_SEARCH_LENGTH = 100;
+const FONT_SIZE = 15;
+const MAX_TEXT_SCALE = 1.5;
 
 interface SearchFieldProps {
   placeholder: string;
@@ -25,6 +31,7 @@ export function SearchField({
 }: SearchFieldProps) {
   const {colors, isDark} = useTheme();
   const styles = useStyles();
+  const textScale = Math.min(useTextScale(), MAX_TEXT_SCALE);
   return (
     <View style={styles.field}>
       <Icon name="magnify" color="textMuted" />
@@ -42,8 +49,8 @@ export function SearchField({
         enterKeyHint="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={1.6}
-        style={styles.input}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE / textScale}
+        style={[styles.input, {fontSize: FONT_SIZE * textScale}]}
       />
       {value !== '' && (
         <IconButton
@@ -73,7 +80,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 8,
     paddingVertical: 0,
     fontFamily: FONTS.regular,
-    fontSize: 15,
     color: colors.text,
   },
 }));

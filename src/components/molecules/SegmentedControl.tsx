@@ -30,7 +30,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{top: 4, bottom: 4}}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}>
+            style={[
+              styles.segment,
+              options.length > 3 && styles.narrowSegment,
+              isSelected && styles.selectedSegment,
+            ]}>
             <Text
               variant="label"
               color={isSelected ? 'text' : 'textMuted'}
@@ -63,6 +67,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  narrowSegment: {paddingHorizontal: 3},
   selectedSegment: {
     backgroundColor: colors.trackThumb,
     boxShadow: '0 2px 5px rgba(0, 0, 0, 0.07)',

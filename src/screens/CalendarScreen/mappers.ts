@@ -4,8 +4,8 @@ import type {CalendarItem, ReportSession} from '@api/schema';
 import type {IconName} from '@components/atoms/Icon';
 import type {ListSection} from '@components/templates/ListScreen';
 import type {Preferences} from '@stores/preferences';
-import {formatDayHeading} from '@utils/dates';
 import {groupBy} from '@utils/groupBy';
+import {groupByDay} from '@utils/groupByDay';
 import {formatSession} from '@utils/reports';
 
 export type FilterChoice = Preferences['calendarFilter'];
@@ -41,7 +41,7 @@ export function filterReports(
 }
 
 function sortFavoritesFirst(
-  reports: CalendarItem[],
+  reports: readonly CalendarItem[],
   favorites: ReadonlySet<string>,
 ): CalendarItem[] {
   return [
@@ -63,23 +63,17 @@ export function groupReportsBySession(
   });
 }
 
-/** While `hasMorePages`, the last day is incomplete, so it shows no count. */
 export function groupReportsByDate(
   reports: CalendarItem[],
   favorites: ReadonlySet<string>,
   today: string,
   hasMorePages: boolean,
 ): ListSection<CalendarItem>[] {
-  const incompleteDate = hasMorePages ? reports.at(-1)?.date : undefined;
-  return [...groupBy(reports, ({date}) => date)].map(([date, items]) => ({
-    key: date,
-    header: {
-      title: formatDayHeading(date, today),
-      detail:
-        date === incompleteDate
-          ? undefined
-          : t('report.count', {count: items.length}),
-    },
-    items: sortFavoritesFirst(items, favorites),
+  const sections = groupByDay(reports, today, hasMorePages, count =>
+    t('report.count', {count}),
+  );
+  return sections.map(section => ({
+    ...section,
+    items: sortFavoritesFirst(section.items, favorites),
   }));
 }

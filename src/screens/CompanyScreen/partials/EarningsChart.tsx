@@ -15,7 +15,9 @@ const CHART_HEIGHT = 160;
 const AXIS_WIDTH = 46;
 const PLOT_TOP = 10;
 const PLOT_BOTTOM = CHART_HEIGHT - 30;
-const DOT_RADIUS = 7;
+/** The ring is wider than the dot, so both show when the values are close. */
+const RING_RADIUS = 8;
+const DOT_RADIUS = 6;
 
 interface EarningsChartProps {
   points: EarningsPoint[];
@@ -88,7 +90,7 @@ export function EarningsChart({points, metric}: EarningsChartProps) {
                 <Circle
                   cx={x}
                   cy={getY(estimate)}
-                  r={DOT_RADIUS}
+                  r={RING_RADIUS}
                   fill={colors.surface}
                   stroke={colors.textMuted}
                   strokeWidth={1.5}

@@ -88,11 +88,11 @@ function ScheduledReport({
       <StatRow
         stats={[
           {
-            label: t('report.epsEstimate'),
+            label: t('report.epsEstimateShort'),
             value: formatDollars(report.epsEstimate),
           },
           {
-            label: t('report.revenueEstimate'),
+            label: t('report.revenueEstimateShort'),
             value: formatCompactDollars(report.revenueEstimate),
           },
           {

@@ -44,7 +44,10 @@ export function QuoteCard({company}: {company: CompanyDetail}) {
           {t(query.data ? 'company.noPriceHistory' : 'company.chartFailed')}
         </Text>
         {!query.data && (
-          <Button label={t('common.retry')} onPress={() => query.refetch()} />
+          <Button
+            label={t('company.reloadChart')}
+            onPress={() => query.refetch()}
+          />
         )}
       </>
     );

@@ -49,7 +49,10 @@ export function RecentResultCard({report}: {report: CompanyReport}) {
           },
           {
             label: t('company.stock'),
-            value: formatSignedPercent(report.priceReactionPercent),
+            value:
+              report.priceReactionPercent === null
+                ? t('company.reactionPending')
+                : formatSignedPercent(report.priceReactionPercent),
           },
         ]}
       />

@@ -19,7 +19,6 @@ export function AboutSection() {
         <MenuRow
           icon="email-outline"
           title={t('more.support')}
-          description={supportEmail}
           trailing={externalIcon}
           onPress={() => openUrl(`mailto:${supportEmail}?subject=${subject}`)}
         />

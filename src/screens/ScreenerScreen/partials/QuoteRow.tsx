@@ -15,7 +15,7 @@ export const ROW_OUTSET = 5;
 function getCellTextProps(row: ScreenerRow, column: Column): TextProps {
   switch (column) {
     case 'symbol':
-      return {variant: 'label', weight: 'bold'};
+      return {variant: 'caption', weight: 'bold'};
     case 'price':
       return {weight: 'semibold'};
     case 'changePct':
@@ -59,6 +59,7 @@ export const QuoteRow = memo(function QuoteRowContent({
         numberOfLines={1}
         adjustsFontSizeToFit
         isNumeric
+        style={styles.cell}
         {...getCellTextProps(row, column)}>
         {formatCell(row, column)}
       </Text>
@@ -80,6 +81,7 @@ export const QuoteRow = memo(function QuoteRowContent({
 
 const useStyles = createThemedStyles(colors => ({
   row: {marginHorizontal: -ROW_OUTSET, paddingVertical: 11, gap: 1},
+  cell: {letterSpacing: -0.4},
   extremeRsi: {
     alignSelf: 'flex-end',
     marginRight: -4,

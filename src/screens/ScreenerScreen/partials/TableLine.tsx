@@ -33,10 +33,10 @@ const styles = StyleSheet.create({
 });
 
 const columnStyles = StyleSheet.create({
-  symbol: {width: '19%'},
+  symbol: {width: '18%'},
   price: {width: '16.5%'},
   changePct: {width: '19%'},
-  ma50: {width: '17.5%'},
-  rsi14: {width: '12%'},
-  distanceFromHighPercent: {width: '16%'},
+  ma50: {width: '18.5%'},
+  rsi14: {width: '11%'},
+  distanceFromHighPercent: {width: '17%'},
 });

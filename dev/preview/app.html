@@ -19,6 +19,7 @@
       }
       * {
         scrollbar-width: none;
+        overflow-anchor: none;
         font-synthesis: none;
       }
       input,

@@ -2,9 +2,7 @@
 import {execFileSync} from 'node:child_process';
 import {DEV_PORTS} from '../ports';
 
-const {api, provider, inbox, metro} = DEV_PORTS;
-
-for (const port of [api, provider, inbox, metro]) {
+for (const port of Object.values(DEV_PORTS)) {
   execFileSync('adb', ['reverse', `tcp:${port}`, `tcp:${port}`], {
     stdio: 'inherit',
   });

@@ -14,7 +14,7 @@ import {
   createSessionMiddleware,
   type Session,
 } from './account/session';
-import {createAlertsStore, type AlertsStore} from './alerts/store';
+import {createAlertsStore, type AlertsState} from './alerts/store';
 import {watchUserChanges} from './account/sync';
 import {createFavoritesStore, type FavoritesStore} from './favorites/store';
 import {LiveConnection} from './live/LiveConnection';
@@ -27,7 +27,7 @@ export interface AppRuntime {
   live: LiveConnection;
   queryClient: QueryClient;
   session: Session;
-  alerts: AlertsStore;
+  alerts: PersistedStore<AlertsState>;
   favorites: FavoritesStore;
   preferences: PersistedStore<Preferences>;
   purchases: PersistedStore<PurchasesState>;

@@ -1,3 +1,5 @@
+import {createHash} from 'node:crypto';
+import {test} from '@playwright/test';
 import {getLoopbackUrl} from '../../dev/ports';
 import type {
   CalendarItem,
@@ -48,7 +50,13 @@ export async function castVote(
   await callApi(`PUT /votes/${report.id}`, {choice}, token);
 }
 
-/** A random small company's next report, so that reruns and parallel tests rarely share one. */
+function getTestRank({symbol}: CalendarItem): string {
+  return createHash('sha256')
+    .update(test.info().testId + symbol)
+    .digest('hex');
+}
+
+/** A small company's next report. Each test ranks them its own way, so tests do not share one. */
 export async function pickSmallReport(
   isEligible: (report: CalendarItem, company: CompanyOverview) => boolean,
 ): Promise<CalendarItem> {
@@ -59,7 +67,9 @@ export async function pickSmallReport(
     const report = company.nextReport;
     return report?.epsEstimate && isEligible(report, company) ? [report] : [];
   });
-  const report = reports[Math.floor(Math.random() * reports.length)];
+  const [report] = reports.sort((first, second) =>
+    getTestRank(first).localeCompare(getTestRank(second)),
+  );
   if (report === undefined) {
     throw new Error('No small company has an eligible next report');
   }

@@ -1,5 +1,6 @@
 import {deleteQueries} from '@api/queryClient';
 import {subscribeToResume} from '@api/subscribeToResume';
+import {clearConfirmedAlerts} from '../alerts/sync';
 import {mergeGuestFavorites} from '../favorites/edits';
 import {syncFavorites} from '../favorites/sync';
 import type {AppRuntime} from '../runtime';
@@ -27,6 +28,7 @@ export function watchUserChanges(runtime: AppRuntime): void {
       mergeGuestFavorites(runtime, user.id);
       return;
     }
+    clearConfirmedAlerts(runtime);
     favorites.setState({confirmedSymbols: [], overflowSymbols: []});
     deleteQueries(queryClient, services.storage, 'account').catch(
       services.crashReporter.reportError,

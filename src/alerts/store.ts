@@ -4,7 +4,6 @@ import {
   createPersistedStore,
   type PersistedStore,
 } from '@stores/createPersistedStore';
-import {createSerialRunner, type SerialRunner} from '@utils/createSerialRunner';
 
 export interface AlertEdits {
   /** By symbol: whether the bell is on. */
@@ -34,13 +33,10 @@ export const INITIAL_ALERTS_STATE: AlertsState = {
   edits: {bells: {}, settings: {}},
 };
 
-export type AlertsStore = PersistedStore<AlertsState> & {runSync: SerialRunner};
-
-export function createAlertsStore(storage: KeyValueStorage): AlertsStore {
-  return {
-    ...createPersistedStore(storage, 'alerts', INITIAL_ALERTS_STATE),
-    runSync: createSerialRunner(),
-  };
+export function createAlertsStore(
+  storage: KeyValueStorage,
+): PersistedStore<AlertsState> {
+  return createPersistedStore(storage, 'alerts', INITIAL_ALERTS_STATE);
 }
 
 /** Another account's state, or any state for a guest, reads as the initial one. */

@@ -1,18 +1,10 @@
 import {getBody} from '@api/client';
+import {omitSentEdits} from '@stores/omitSentEdits';
 import type {AppRuntime} from '../runtime';
 import {getOwnedState, INITIAL_ALERTS_STATE, type AlertEdits} from './store';
 
 function getUserId({session}: AppRuntime): string | undefined {
   return session.store.getState().user?.id;
-}
-
-/** The entries of `current` that were edited after `sent` was sent. */
-function omitSent<Edits extends object>(current: Edits, sent: Edits): Edits {
-  return Object.fromEntries(
-    Object.entries(current).filter(
-      ([name, value]) => sent[name as keyof Edits] !== value,
-    ),
-  ) as Edits;
 }
 
 /** Applies `edits` on the device at once. They are stored until a sync delivers them. */
@@ -59,8 +51,8 @@ export function syncAlerts(runtime: AppRuntime): Promise<null> {
         ownerId: userId,
         confirmed: {symbols: reply.symbols, settings: reply.settings},
         edits: {
-          bells: omitSent(edits.bells, bells),
-          settings: omitSent(edits.settings, settings),
+          bells: omitSentEdits(edits.bells, bells),
+          settings: omitSentEdits(edits.settings, settings),
         },
       });
     }

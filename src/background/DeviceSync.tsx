@@ -10,7 +10,7 @@ import {useRuntime} from '@context/RuntimeContext';
 import {useTimeZone} from '@hooks/useTimeZone';
 import {useFavoriteSymbols} from '@hooks/useFavoriteSymbols';
 import {useUser} from '@hooks/useUser';
-import {clearConfirmedAlerts, syncAlerts} from '../alerts/sync';
+import {syncAlerts} from '../alerts/sync';
 import {useAlerts} from '../alerts/useAlerts';
 import {useNotificationPermission} from '../alerts/useNotificationPermission';
 import {reconcileDevice} from './reconcileDevice';
@@ -31,10 +31,6 @@ function useAlertsSync(): void {
       query.state.error !== null && SYNC_RETRY_INTERVAL_MS,
     meta: TRANSIENT_QUERY,
   });
-  useEffect(
-    () => runtime.session.onUserChange(() => clearConfirmedAlerts(runtime)),
-    [runtime],
-  );
 }
 
 function useRefetchOnSymbolChange(symbols: string[]): void {

@@ -2,6 +2,7 @@ import {t} from 'i18next';
 import {ApiError} from '@api/ApiError';
 import {getBody, type ApiClient} from '@api/client';
 import type {FavoriteList} from '@api/schema';
+import {omitSentEdits} from '@stores/omitSentEdits';
 import type {AppRuntime} from '../runtime';
 import {MAX_FAVORITE_COUNT, updateEdits, type FavoriteEdits} from './store';
 
@@ -51,19 +52,13 @@ async function syncOnce(runtime: AppRuntime): Promise<void> {
   }
   favorites.setState({confirmedSymbols: list.items.map(({symbol}) => symbol)});
   // Edits that were made during the request stay for the next one.
-  updateEdits(favorites, userId, edits =>
-    Object.fromEntries(
-      Object.entries(edits).filter(
-        ([symbol, addedAt]) => sentEdits[symbol] !== addedAt,
-      ),
-    ),
-  );
+  updateEdits(favorites, userId, edits => omitSentEdits(edits, sentEdits));
   reportOverflow(runtime, list);
 }
 
 /**
  * Sends the user's unsent edits and stores the server's list. It never rejects: after a failure
- * the edits stay stored for the next call. Calls run in order, so an old reply cannot win.
+ * the edits stay stored for the next call.
  */
 export function syncFavorites(runtime: AppRuntime): Promise<void> {
   return runtime.favorites

@@ -1,6 +1,7 @@
 export const DEV_PORTS = {
   api: 8000,
   provider: 8001,
+  apiStandIn: 8002,
   smtp: 8025,
   inbox: 8026,
   preview: 8080,

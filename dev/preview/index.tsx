@@ -28,19 +28,26 @@ const {ports, clockOffsetSeconds} = window.previewConfig;
 const getSystemTime = Date.now;
 Date.now = () => getSystemTime() + clockOffsetSeconds * 1000;
 
-const devTools = createDevTools(ports, {
-  clock: {
-    getTime: () => Date.now(),
-    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+const apiPort = new URLSearchParams(window.parent.location.search).get(
+  'apiPort',
+);
+
+const devTools = createDevTools(
+  {...ports, api: Number(apiPort ?? ports.api)},
+  {
+    clock: {
+      getTime: () => Date.now(),
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+    DocumentViewer: BrowserDocumentViewer,
+    filePicker: browserFilePicker,
+    notifier: createFakeNotifier(),
+    sharing: browserSharing,
+    storage: browserStorage,
+    tokenStore: browserTokenStore,
+    widget: {publish: async () => {}},
   },
-  DocumentViewer: BrowserDocumentViewer,
-  filePicker: browserFilePicker,
-  notifier: createFakeNotifier(),
-  sharing: browserSharing,
-  storage: browserStorage,
-  tokenStore: browserTokenStore,
-  widget: {publish: async () => {}},
-});
+);
 const runtime = createRuntime(devTools.services);
 window.devTools = devTools;
 

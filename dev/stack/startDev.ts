@@ -1,4 +1,5 @@
 import {mkdirSync} from 'node:fs';
+import {startApiStandIn} from '../apiStandIn/server';
 import {DEV_PORTS, getLoopbackUrl} from '../ports';
 import {startPreviewServer} from '../preview/server';
 import {DATABASE_URL} from './environment';
@@ -15,6 +16,7 @@ async function startDev(): Promise<void> {
   const processes = await createProcessGroup(OPTIONS);
   await startStack(processes, OPTIONS);
   startPreviewServer(OPTIONS);
+  await startApiStandIn(DEV_PORTS.apiStandIn);
   console.log(`
 Quarterbell is running with sample data. Ctrl-C stops it.
 

@@ -16,10 +16,9 @@ export class Phone {
   ) {
     page.on('pageerror', error => this.problems.push(String(error)));
     page.on('console', message => {
-      // Chromium itself logs each 4xx and 5xx reply, which the app handles.
-      const isFailedRequest = message
-        .text()
-        .startsWith('Failed to load resource');
+      // Chromium itself logs each failed request and socket, which the app handles.
+      const isFailedRequest =
+        /^(Failed to load resource|WebSocket connection)/.test(message.text());
       if (['warning', 'error'].includes(message.type()) && !isFailedRequest) {
         this.problems.push(message.text());
       }

@@ -10,8 +10,11 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    ['module-resolver', {alias, cwd: __dirname}],
-    'react-native-worklets/plugin',
+  plugins: ['react-native-worklets/plugin'],
+  overrides: [
+    {
+      exclude: filename => filename?.includes('node_modules'),
+      plugins: [['module-resolver', {alias, cwd: __dirname}]],
+    },
   ],
 };

@@ -17,7 +17,11 @@ export interface Session {
   onUserChange(listener: (user: User | null) => void): () => void;
 }
 
-export function createSession({storage, tokenStore}: Services): Session {
+export function createSession({
+  crashReporter,
+  storage,
+  tokenStore,
+}: Services): Session {
   const store = createPersistedStore<{user: User | null}>(storage, 'session', {
     user: null,
   });
@@ -30,7 +34,11 @@ export function createSession({storage, tokenStore}: Services): Session {
       if (store.getState().user === null) {
         return null;
       }
-      token ??= await tokenStore.getToken();
+      // An unreadable keychain must not block public reads. The next 401 ends the session.
+      token ??= await tokenStore.getToken().catch(error => {
+        crashReporter.reportError(error);
+        return null;
+      });
       return token;
     },
     async start(signIn) {

@@ -35,12 +35,18 @@ export function planAlerts({
       slots.map(({name, dayOffset, time}) => ({
         id: `${date}-${name}`,
         fireAt: getInstant(addDays(date, dayOffset), time, timeZone),
-        ...describeReports(date, dayReports),
+        date,
+        dayReports,
       })),
     )
     .filter(({fireAt}) => fireAt > now)
     .sort((first, second) => first.fireAt - second.fireAt)
-    .slice(0, MAX_PENDING_ALERTS);
+    .slice(0, MAX_PENDING_ALERTS)
+    .map(({id, fireAt, date, dayReports}) => ({
+      id,
+      fireAt,
+      ...describeReports(date, dayReports),
+    }));
 }
 
 function describeReports(

@@ -4,5 +4,6 @@ export interface QueryStatus {
   dataUpdatedAt: number;
   error: Error | null;
   isFetching: boolean;
+  isStale: boolean;
   refetch(): Promise<unknown>;
 }

@@ -1,9 +1,11 @@
 /**
  * A `date` is a calendar date string (YYYY-MM-DD) and has no time zone, so it is parsed as UTC.
  * An `instant` is epoch milliseconds or an ISO timestamp.
+ * Lists repeat few dates many times and moment is slow, so the functions that they call are memoized.
  */
 import {t} from 'i18next';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import {memoize} from './memoize';
 
 export const EXCHANGE_TIME_ZONE = 'America/New_York';
 
@@ -23,12 +25,10 @@ const DATE_FORMATS = {
 
 type Instant = number | string;
 
-export function formatDate(
-  date: string,
-  format: keyof typeof DATE_FORMATS,
-): string {
-  return moment.utc(date).format(DATE_FORMATS[format]);
-}
+export const formatDate = memoize(
+  (date: string, format: keyof typeof DATE_FORMATS): string =>
+    moment.utc(date).format(DATE_FORMATS[format]),
+);
 
 /** "Thursday, Jan 7", with the year when it differs from today's. */
 export function formatDayHeading(date: string, today: string): string {
@@ -73,30 +73,28 @@ export function getExchangeDate(instant: Instant): string {
 }
 
 /** The instant at which clocks in `timeZone` show `time` (HH:mm) on `date`. */
-export function getInstant(
-  date: string,
-  time: string,
-  timeZone: string,
-): number {
-  return moment.tz(`${date}T${time}`, timeZone).valueOf();
-}
+export const getInstant = memoize(
+  (date: string, time: string, timeZone: string): number =>
+    moment.tz(`${date}T${time}`, timeZone).valueOf(),
+);
 
-export function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format(ISO_DATE);
-}
+export const addDays = memoize((date: string, dayCount: number): string =>
+  moment.utc(date).add(dayCount, 'days').format(ISO_DATE),
+);
 
 export function addMonths(date: string, monthCount: number): string {
   return moment.utc(date).add(monthCount, 'months').format(ISO_DATE);
 }
 
-export function countDaysBetween(startDate: string, endDate: string): number {
-  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
-}
+export const countDaysBetween = memoize(
+  (startDate: string, endDate: string): number =>
+    moment.utc(endDate).diff(moment.utc(startDate), 'days'),
+);
 
 /** The Monday of the week that contains `date`. */
-export function getWeekStart(date: string): string {
-  return moment.utc(date).startOf('isoWeek').format(ISO_DATE);
-}
+export const getWeekStart = memoize((date: string): string =>
+  moment.utc(date).startOf('isoWeek').format(ISO_DATE),
+);
 
 export function getMonthStart(date: string): string {
   return moment.utc(date).startOf('month').format(ISO_DATE);
@@ -111,15 +109,17 @@ export function isWeekend(date: string): boolean {
 }
 
 /** "This week", "Next week" or "Week of Feb 1". */
-export function formatWeek(weekStart: string, today: string): string {
-  const weekCount = countDaysBetween(getWeekStart(today), weekStart) / 7;
-  if (weekCount === 0) {
-    return t('common.thisWeek');
-  }
-  return weekCount === 1
-    ? t('common.nextWeek')
-    : t('common.weekOf', {date: formatDate(weekStart, 'monthDay')});
-}
+export const formatWeek = memoize(
+  (weekStart: string, today: string): string => {
+    const weekCount = countDaysBetween(getWeekStart(today), weekStart) / 7;
+    if (weekCount === 0) {
+      return t('common.thisWeek');
+    }
+    return weekCount === 1
+      ? t('common.nextWeek')
+      : t('common.weekOf', {date: formatDate(weekStart, 'monthDay')});
+  },
+);
 
 export function isValidDate(text: string): boolean {
   return moment.utc(text, ISO_DATE, true).isValid();

@@ -1,8 +1,16 @@
 import {t} from 'i18next';
 import type {CalendarItem} from '@api/schema';
 import type {BadgeProps} from '@components/atoms/Badge';
-import {formatDate} from './dates';
+import {countDaysBetween, formatDate} from './dates';
+import {memoize} from './memoize';
 import {formatDollars, formatPercent} from './numbers';
+
+/** A Friday result is still recent after a long weekend. */
+const RECENT_RESULT_DAY_COUNT = 4;
+
+export const formatReportCount = memoize((count: number) =>
+  t('report.count', {count}),
+);
 
 export function formatSession({
   session,
@@ -38,6 +46,16 @@ export function isAwaitingResults(
   today: string,
 ): boolean {
   return report.status === 'scheduled' && report.date < today;
+}
+
+export function isRecentResult(
+  {status, date}: CalendarItem,
+  today: string,
+): boolean {
+  return (
+    status === 'reported' &&
+    countDaysBetween(date, today) <= RECENT_RESULT_DAY_COUNT
+  );
 }
 
 /** "Beat 12.5%", or "Beat $0.03" when the estimate is too small for a percentage. */

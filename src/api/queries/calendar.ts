@@ -57,6 +57,7 @@ export function useDayCountsQuery(filter: CalendarFilter) {
   });
 }
 
+/** Ends yesterday, because today's first pages can hold nothing but reports that are still to come. */
 export function usePastReportsQuery(
   window: PastWindow,
   filter: CalendarFilter,
@@ -64,7 +65,10 @@ export function usePastReportsQuery(
 ) {
   const {api} = useRuntime();
   const today = useToday();
-  const range = {from: getPastWindowStart(window, today), to: today};
+  const range = {
+    from: getPastWindowStart(window, today),
+    to: addDays(today, -1),
+  };
   return useInfiniteQuery({
     queryKey: ['calendar', 'past', window, filter],
     queryFn: ({pageParam: cursor}) =>

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {QueryStatus} from '@api/QueryStatus';
 import {QueryNotice} from '@components/organisms/QueryNotice';
 import {createThemedStyles} from '@context/ThemeContext';
+import {useRefetchOnFocus} from '@hooks/useRefetchOnFocus';
 
 export interface ScreenProps extends PropsWithChildren {
   header: ReactNode;
@@ -15,6 +16,7 @@ export interface ScreenProps extends PropsWithChildren {
 export function Screen({header, query, children}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useRefetchOnFocus(query);
   return (
     // Edge-to-edge Android does not resize the window, so both platforms need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -1,5 +1,7 @@
-import {screen} from '@testing-library/react-native';
-import {choose, listRowSymbols, search, tap} from '@test/actions';
+import {act, screen} from '@testing-library/react-native';
+import * as companyRowModule from '@components/molecules/CompanyRow';
+import {addFavorites} from '@src/favorites/edits';
+import {choose, listRowSymbols, openTab, search, tap} from '@test/actions';
 import {
   buildCompany,
   buildPage,
@@ -7,6 +9,7 @@ import {
   buildResult,
 } from '@test/factories';
 import {buildErrorResponse} from '@test/fakes/FakeApi';
+import {acceptSocket, pushMessage} from '@test/liveSocket';
 import {serveCalendar} from '@test/serveCalendar';
 import {advanceTime, TestDevice} from '@test/TestDevice';
 
@@ -156,6 +159,18 @@ describe('past', () => {
     expect(listRowSymbols()).toEqual(['RECENT', 'EDGE']);
   });
 
+  test("lists today's results but not the reports still to come", async () => {
+    await launchWithReports([
+      buildReport({symbol: 'LATER'}),
+      buildResult({symbol: 'EARLY'}),
+      reports[0],
+    ]);
+
+    await choose('Past');
+
+    expect(listRowSymbols()).toEqual(['EARLY', 'RECENT']);
+  });
+
   test('labels the beat rate with its window', async () => {
     const device = await launchWithReports(reports);
     device.api.on('GET /calendar/beat-rate', {
@@ -194,7 +209,64 @@ test('search answers when a company reports, whatever day is shown', async () =>
   ).toBeVisible();
 });
 
+test('returning to the tab refreshes a stale list', async () => {
+  const device = await launchWithReports([buildReport()]);
+  await openTab('More');
+  serveCalendar(device.api, [buildResult()]);
+  await advanceTime(61_000);
+
+  await openTab('Calendar');
+
+  expect(screen.getByText('▲ Beat 12.5%')).toBeVisible();
+});
+
+describe('rendering', () => {
+  /** Returns a function that lists the symbols whose rows have rendered since. */
+  async function watchRowRenders() {
+    const device = await launchWithReports(
+      ['CAT', 'CROX', 'NKE'].map(symbol => buildReport({symbol})),
+    );
+    const socket = await acceptSocket(device);
+    const renderSpy = jest.spyOn(companyRowModule, 'CompanyRow').mockClear();
+    const listRenderedSymbols = () =>
+      renderSpy.mock.calls.map(([{symbol}]) => symbol);
+    return {device, socket, listRenderedSymbols};
+  }
+
+  test('a live result renders only its own row again', async () => {
+    const {socket, listRenderedSymbols} = await watchRowRenders();
+
+    await pushMessage(socket, {
+      type: 'earnings',
+      items: [buildResult({symbol: 'CROX'})],
+    });
+
+    expect(listRenderedSymbols()).toEqual(['CROX']);
+  });
+
+  test('a star renders only its own row again', async () => {
+    const {device, listRenderedSymbols} = await watchRowRenders();
+
+    await act(async () => addFavorites(device.runtime, ['NKE']));
+    await advanceTime();
+
+    expect(listRenderedSymbols()).toEqual(['NKE']);
+  });
+});
+
 describe('failures', () => {
+  test('an unreadable keychain does not block the calendar', async () => {
+    const device = new TestDevice();
+    serveCalendar(device.api, [buildReport()]);
+    await device.signIn();
+    device.services.tokenStore.getToken = () =>
+      Promise.reject(new Error('Decryption failed'));
+
+    await device.launch();
+
+    expect(listRowSymbols()).toEqual(['CROX']);
+  });
+
   test('acceptance check 10: Offline cache shows the list and the offline bar', async () => {
     const device = await launchWithReports([buildReport()]);
     await device.setOnline(false);

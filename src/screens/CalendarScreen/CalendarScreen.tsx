@@ -2,6 +2,7 @@ import {useCallback} from 'react';
 import {t} from 'i18next';
 import type {CalendarItem, CompanyOverview} from '@api/schema';
 import {NextReportRow} from '@components/organisms/NextReportRow';
+import {ReportRow} from '@components/organisms/ReportRow/ReportRow';
 import {
   ListScreen,
   type ListScreenProps,
@@ -12,7 +13,6 @@ import {BeatRateCard} from './partials/BeatRateCard';
 import {CalendarFilters} from './partials/CalendarFilters';
 import {CalendarHeader} from './partials/CalendarHeader';
 import {NoReports} from './partials/NoReports';
-import {ReportRow} from './partials/ReportRow';
 import {WeekCard} from './partials/WeekCard';
 import {useCalendarScreen, type CalendarState} from './useCalendarScreen';
 

@@ -1,4 +1,3 @@
-import {t} from 'i18next';
 import type {CalendarFilter} from '@api/queries/calendar';
 import type {CalendarItem, ReportSession} from '@api/schema';
 import type {IconName} from '@components/atoms/Icon';
@@ -6,7 +5,7 @@ import type {ListSection} from '@components/templates/ListScreen';
 import type {Preferences} from '@stores/preferences';
 import {groupBy} from '@utils/groupBy';
 import {groupByDay} from '@utils/groupByDay';
-import {formatSession} from '@utils/reports';
+import {formatReportCount, formatSession} from '@utils/reports';
 
 export type FilterChoice = Preferences['calendarFilter'];
 
@@ -58,7 +57,7 @@ export function groupReportsBySession(
   return SESSIONS.map(({session, icon}) => {
     const items = sortFavoritesFirst(groups.get(session) ?? [], favorites);
     const title = formatSession({session});
-    const detail = t('report.count', {count: items.length});
+    const detail = formatReportCount(items.length);
     return {key: session, header: {title, icon, detail}, items};
   });
 }
@@ -69,9 +68,7 @@ export function groupReportsByDate(
   today: string,
   hasMorePages: boolean,
 ): ListSection<CalendarItem>[] {
-  const sections = groupByDay(reports, today, hasMorePages, count =>
-    t('report.count', {count}),
-  );
+  const sections = groupByDay(reports, today, hasMorePages, formatReportCount);
   return sections.map(section => ({
     ...section,
     items: sortFavoritesFirst(section.items, favorites),

@@ -8,6 +8,7 @@ import {
   isWeekend,
   listWeekDates,
 } from '@utils/dates';
+import {formatReportCount} from '@utils/reports';
 
 export interface ScheduleDay {
   date: string;
@@ -93,7 +94,7 @@ export function isClosedDay({holiday}: ScheduleDay): boolean {
 export function describeDay(day: ScheduleDay): string {
   return [
     formatDate(day.date, 'weekdayLongMonthDay'),
-    day.reportCount !== null && t('report.count', {count: day.reportCount}),
+    day.reportCount !== null && formatReportCount(day.reportCount),
     isClosedDay(day) && t('calendar.closed'),
     day.hasFavorites && t('calendar.hasFavorites'),
   ]

@@ -1,10 +1,15 @@
 import {useMemo} from 'react';
-import {useBeatRateQuery, usePastReportsQuery} from '@api/queries/calendar';
+import {
+  useBeatRateQuery,
+  useDayReportsQuery,
+  usePastReportsQuery,
+} from '@api/queries/calendar';
 import {useFavoriteSymbols} from '@hooks/useFavoriteSymbols';
 import {usePreference} from '@hooks/usePreference';
 import {useToday} from '@hooks/useToday';
 import {getPastWindowStart} from '@utils/pastWindow';
 import {
+  filterReports,
   groupReportsByDate,
   toCalendarFilter,
   type FilterChoice,
@@ -18,18 +23,29 @@ export function usePastReports(choice: FilterChoice, isEnabled: boolean) {
   const query = usePastReportsQuery(window, filter, isEnabled);
   const beatRateQuery = useBeatRateQuery(window, filter, isEnabled);
   const {data, hasNextPage} = query;
+  const todayReports = useDayReportsQuery(today).data?.items;
 
   const sections = useMemo(() => {
-    // A cached page can predate the window, and today's page includes reports still to come.
+    if (data === undefined) {
+      return [];
+    }
+    const todayResults = filterReports(
+      todayReports ?? [],
+      choice,
+      favorites,
+    ).filter(({status}) => status === 'reported');
+    // A cached page can predate the window.
     const startDate = getPastWindowStart(window, today);
-    const reports = (data?.pages ?? [])
+    const earlierReports = data.pages
       .flatMap(page => page.items)
-      .filter(
-        ({date, status}) =>
-          date >= startDate && (date < today || status === 'reported'),
-      );
-    return groupReportsByDate(reports, favorites, today, hasNextPage);
-  }, [data, favorites, hasNextPage, today, window]);
+      .filter(({date}) => date >= startDate);
+    return groupReportsByDate(
+      [...todayResults, ...earlierReports],
+      favorites,
+      today,
+      hasNextPage,
+    );
+  }, [choice, data, favorites, hasNextPage, today, todayReports, window]);
 
   return {window, setWindow, query, beatRateQuery, sections};
 }

@@ -69,7 +69,7 @@ export function useUpcomingReports(
     }
   }, [api, queryClient, week]);
 
-  const {dataUpdatedAt, error, isFetching} = dayQuery;
+  const {dataUpdatedAt, error, isFetching, isStale} = dayQuery;
   return {
     today,
     date,
@@ -82,6 +82,7 @@ export function useUpcomingReports(
       dataUpdatedAt,
       error,
       isFetching,
+      isStale,
       refetch: () => Promise.all([dayQuery.refetch(), countsQuery.refetch()]),
     },
   };

@@ -11,7 +11,6 @@ import {
 } from '@utils/numbers';
 import {formatReportTime} from '@utils/reports';
 
-const RECENT_RESULT_DAY_COUNT = 4;
 const INSIGHT_QUARTER_COUNT = 4;
 
 /** "NASDAQ · Mid cap · $8.40B". */
@@ -28,18 +27,6 @@ export function formatListing(company: CompanyDetail): string {
 
 export function formatTypicalMove(percent: number | null): string {
   return percent === null ? MISSING_VALUE : `±${formatPercent(percent)}`;
-}
-
-/** `reports` is newest first. A Friday result is still recent after a long weekend. */
-export function findRecentResult(
-  reports: CompanyReport[],
-  today: string,
-): CompanyReport | undefined {
-  return reports.find(
-    ({status, date}) =>
-      status === 'reported' &&
-      countDaysBetween(date, today) <= RECENT_RESULT_DAY_COUNT,
-  );
 }
 
 function formatComparison(

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {addFavorites} from '@src/favorites/edits';
 import {listRowSymbols, openTab, search, tap} from '@test/actions';
-import {buildCompany, buildReport} from '@test/factories';
+import {buildCompany, buildReport, buildResult} from '@test/factories';
 import {serveAlerts} from '@test/serveAlerts';
 import {serveFavorites} from '@test/serveFavorites';
 import {advanceTime, TestDevice} from '@test/TestDevice';
@@ -18,12 +18,12 @@ const COMPANIES = [
   buildScheduledCompany('NKE', '2027-01-26'),
 ];
 
-async function openFavorites() {
+async function openFavorites(companies = COMPANIES) {
   const device = new TestDevice();
-  serveAlerts(device.api, COMPANIES);
+  serveAlerts(device.api, companies);
   addFavorites(
     device.runtime,
-    COMPANIES.map(({symbol}) => symbol),
+    companies.map(({symbol}) => symbol),
   );
   await device.launch();
   await openTab('Favorites');
@@ -38,6 +38,18 @@ test('companies are grouped by the week of their next report', async () => {
   for (const name of ['Awaiting results', 'This week', 'Next week', 'Later']) {
     expect(screen.getByRole('heading', {name})).toBeVisible();
   }
+});
+
+test('a favorite that has just reported leads the list with its result', async () => {
+  const lastReport = buildResult({symbol: 'CAT', date: '2027-01-26'});
+
+  await openFavorites([
+    buildCompany(),
+    buildCompany({symbol: 'CAT', nextReport: null, lastReport}),
+  ]);
+
+  expect(listRowSymbols()).toEqual(['CAT', 'CROX']);
+  expect(screen.getByText('▲ Beat 12.5%')).toBeVisible();
 });
 
 test('Up next skips a report whose date has passed', async () => {

@@ -16,10 +16,12 @@ function getFavoriteKey({symbol}: Favorite): string {
 
 export function FavoritesScreen() {
   const state = useFavoritesScreen();
-  const {isEditing, upNext} = state;
+  const {isEditing, today, upNext} = state;
   const renderRow = useCallback(
-    (favorite: Favorite) => <FavoriteRow {...favorite} isEditing={isEditing} />,
-    [isEditing],
+    (favorite: Favorite) => (
+      <FavoriteRow {...favorite} today={today} isEditing={isEditing} />
+    ),
+    [isEditing, today],
   );
 
   if (state.isEmpty) {

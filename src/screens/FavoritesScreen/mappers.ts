@@ -3,7 +3,11 @@ import type {CalendarItem, CompanyOverview} from '@api/schema';
 import type {ListSection} from '@components/templates/ListScreen';
 import {addDays, formatWeek, getWeekStart} from '@utils/dates';
 import {groupBy} from '@utils/groupBy';
-import {isAwaitingResults} from '@utils/reports';
+import {
+  formatReportCount,
+  isAwaitingResults,
+  isRecentResult,
+} from '@utils/reports';
 
 /** Reports after this many weeks share one section. */
 const NAMED_WEEK_COUNT = 4;
@@ -29,11 +33,13 @@ function getSortKey(favorite: Favorite): string {
 }
 
 export function sortByNextReport(favorites: Favorite[]): Favorite[] {
-  return [...favorites].sort(
-    (first, second) =>
-      getSortKey(first).localeCompare(getSortKey(second)) ||
-      first.symbol.localeCompare(second.symbol),
-  );
+  return favorites
+    .map(favorite => ({
+      favorite,
+      key: `${getSortKey(favorite)} ${favorite.symbol}`,
+    }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1))
+    .map(({favorite}) => favorite);
 }
 
 export function findUpNext(
@@ -43,6 +49,31 @@ export function findUpNext(
   return sortedFavorites
     .flatMap(favorite => getNextReport(favorite) ?? [])
     .find(({date}) => date >= today);
+}
+
+export function getRecentResult(
+  {company}: Favorite,
+  today: string,
+): CalendarItem | null {
+  const report = company?.lastReport;
+  return report && isRecentResult(report, today) ? report : null;
+}
+
+/** The favorites that have just reported, latest first. */
+function toResultSection(
+  favorites: readonly Favorite[],
+  today: string,
+): ListSection<Favorite> {
+  const getResultTime = (favorite: Favorite) =>
+    Date.parse(getRecentResult(favorite, today)?.votingClosesAt ?? '');
+  const items = favorites
+    .filter(favorite => getRecentResult(favorite, today))
+    .sort((first, second) => getResultTime(second) - getResultTime(first));
+  const header = {
+    title: t('favorites.justReported'),
+    detail: formatReportCount(items.length),
+  };
+  return {key: 'results', header, items};
 }
 
 function getSectionTitle(favorite: Favorite, today: string): string {
@@ -58,7 +89,7 @@ function getSectionTitle(favorite: Favorite, today: string): string {
     : t('favorites.later');
 }
 
-export function toWeekSections(
+function toWeekSections(
   sortedFavorites: readonly Favorite[],
   today: string,
 ): ListSection<Favorite>[] {
@@ -67,13 +98,23 @@ export function toWeekSections(
     key: title,
     header: {
       title,
-      detail: t(
-        items.some(getNextReport) ? 'report.count' : 'favorites.count',
-        {
-          count: items.length,
-        },
-      ),
+      detail: items.some(getNextReport)
+        ? formatReportCount(items.length)
+        : t('favorites.count', {count: items.length}),
     },
     items,
   }));
+}
+
+export function toSections(
+  sortedFavorites: readonly Favorite[],
+  today: string,
+): ListSection<Favorite>[] {
+  const waitingFavorites = sortedFavorites.filter(
+    favorite => !getRecentResult(favorite, today),
+  );
+  return [
+    toResultSection(sortedFavorites, today),
+    ...toWeekSections(waitingFavorites, today),
+  ];
 }

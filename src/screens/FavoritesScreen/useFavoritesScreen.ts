@@ -9,7 +9,7 @@ import {syncFavorites} from '@src/favorites/sync';
 import {
   findUpNext,
   sortByNextReport,
-  toWeekSections,
+  toSections,
   type Favorite,
 } from './mappers';
 
@@ -47,7 +47,7 @@ export function useFavoritesScreen() {
     }
     return isSearching
       ? [{key: 'search', items: matches}]
-      : toWeekSections(favorites, today);
+      : toSections(favorites, today);
   }, [favorites, isSearching, query.isPending, matches, today]);
 
   useEffect(() => {
@@ -58,6 +58,7 @@ export function useFavoritesScreen() {
   }, [isEmpty, setSearch]);
 
   return {
+    today,
     query,
     favorites,
     isEmpty,

@@ -14,6 +14,7 @@ import {Text} from '@components/atoms/Text';
 import {NoticeStrip} from '@components/molecules/NoticeStrip';
 import {GUTTER} from '@constants/theme';
 import {formatWeek, getWeekStart} from '@utils/dates';
+import {formatReportCount} from '@utils/reports';
 import {getWeekEntryDate, type ScheduleWeek} from '../schedule';
 import {WeekPage} from './WeekPage';
 
@@ -36,7 +37,7 @@ function formatWeekTitle(
     return title;
   }
   const count = days.reduce((total, day) => total + (day.reportCount ?? 0), 0);
-  return `${title} · ${t('report.count', {count})}`;
+  return `${title} · ${formatReportCount(count)}`;
 }
 
 /** The date strip: one page per week, changed by a swipe or the arrows. */

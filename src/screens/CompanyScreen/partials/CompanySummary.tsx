@@ -4,8 +4,11 @@ import {NoticeStrip} from '@components/molecules/NoticeStrip';
 import {AlertPermissionNotice} from '@components/organisms/AlertPermissionNotice';
 import {useToday} from '@hooks/useToday';
 import {formatDate} from '@utils/dates';
-import {formatFiscalPeriod, isAwaitingResults} from '@utils/reports';
-import {findRecentResult} from '../mappers';
+import {
+  formatFiscalPeriod,
+  isAwaitingResults,
+  isRecentResult,
+} from '@utils/reports';
 import {NextReportCard} from './NextReportCard';
 import {QuoteCard} from './QuoteCard';
 import {RecentResultCard} from './RecentResultCard';
@@ -13,7 +16,9 @@ import {RecentResultCard} from './RecentResultCard';
 /** Everything above the tabs. */
 export function CompanySummary({company}: {company: CompanyDetail}) {
   const today = useToday();
-  const recentResult = findRecentResult(company.reports, today);
+  const recentResult = company.reports.find(report =>
+    isRecentResult(report, today),
+  );
   const awaitedReport = company.reports.find(report =>
     isAwaitingResults(report, today),
   );

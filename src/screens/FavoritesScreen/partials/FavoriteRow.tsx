@@ -4,19 +4,25 @@ import {CompanyRow} from '@components/molecules/CompanyRow';
 import {AlertButton} from '@components/organisms/AlertButton';
 import {FavoriteButton} from '@components/organisms/FavoriteButton';
 import {NextReportRow} from '@components/organisms/NextReportRow';
+import {ReportRow} from '@components/organisms/ReportRow/ReportRow';
 import {useOpenCompany} from '@hooks/useOpenCompany';
-import type {Favorite} from '../mappers';
+import {getRecentResult, type Favorite} from '../mappers';
 
 export const FavoriteRow = memo(function FavoriteRowContent({
   symbol,
   company,
+  today,
   isEditing,
-}: Favorite & {isEditing: boolean}) {
+}: Favorite & {today: string; isEditing: boolean}) {
   const Accessory = isEditing ? FavoriteButton : AlertButton;
   const rowProps = {
     onPress: useOpenCompany(),
     accessory: <Accessory symbol={symbol} isPlain />,
   };
+  const result = getRecentResult({symbol, company}, today);
+  if (result) {
+    return <ReportRow report={result} today={today} {...rowProps} />;
+  }
   return company ? (
     <NextReportRow company={company} {...rowProps} />
   ) : (

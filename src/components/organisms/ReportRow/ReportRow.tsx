@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from 'i18next';
 import type {CalendarItem} from '@api/schema';
@@ -12,13 +12,14 @@ import {
   getOutcomeBadge,
   isAwaitingResults,
 } from '@utils/reports';
-import {describeFigures} from '../describeFigures';
+import {describeFigures} from './describeFigures';
 
 interface ReportRowProps {
   report: CalendarItem;
   today: string;
-  isFavorite: boolean;
+  isFavorite?: boolean;
   onPress(symbol: string): void;
+  accessory?: ReactNode;
 }
 
 export const ReportRow = memo(function ReportRowContent({

@@ -6,7 +6,6 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from pydantic import ValidationError
 from redis import RedisError
 from rich.console import Console
 from rich.progress import Progress
@@ -16,7 +15,7 @@ from quarterbell.companies.csv_import import ConstituentsFileError, import_const
 from quarterbell.core.migrations import upgrade_database
 from quarterbell.core.runtime import Runtime, get_process_runtime
 from quarterbell.market_data.client import open_provider
-from quarterbell.settings import DatabaseSettings
+from quarterbell.settings import DatabaseSettings, exit_on_invalid_settings
 from quarterbell.summaries.command import summarize_files
 from quarterbell.sync.context import SyncError
 from quarterbell.sync.resources import RESOURCES
@@ -30,10 +29,8 @@ app.command("summarize")(summarize_files)
 def _exit_on_error() -> Iterator[None]:
     """Print the failures that an operator can correct as one line, without a traceback."""
     try:
-        yield
-    except ValidationError as error:
-        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
-        message = f"Invalid environment variables. {'; '.join(problems)}"
+        with exit_on_invalid_settings():
+            yield
     except OperationalError as error:
         message = f"PostgreSQL at DATABASE_URL is unavailable: {error.orig}"
     except RedisError as error:

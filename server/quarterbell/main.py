@@ -5,25 +5,32 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
-from redis.asyncio import Redis
+from redis.asyncio import BlockingConnectionPool, Redis
 
 from quarterbell.core.body_limit import BodyLimitMiddleware
 from quarterbell.core.errors import ErrorBody, register_error_handlers
 from quarterbell.core.logs import configure_logging
 from quarterbell.core.request_log import RequestLogMiddleware
+from quarterbell.core.response_cache import COMPRESSION_LEVEL
 from quarterbell.core.runtime import REDIS_TIMEOUT_SECONDS, Runtime, get_process_runtime
+from quarterbell.core.single_flight import SingleFlight
 from quarterbell.features import list_routers
+from quarterbell.settings import exit_on_invalid_settings
 
 
 @asynccontextmanager
 async def _connect_async_redis(app: FastAPI) -> AsyncIterator[None]:
-    async with Redis.from_url(
+    # The default pool fails each request beyond its size, which would bypass the cache in a burst.
+    pool = BlockingConnectionPool.from_url(
         app.state.runtime.settings.redis_url,
+        timeout=REDIS_TIMEOUT_SECONDS,
         socket_timeout=REDIS_TIMEOUT_SECONDS,
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-    ) as redis:
+    )
+    async with Redis.from_pool(pool) as redis:
         app.state.async_redis = redis
         yield
 
@@ -42,6 +49,8 @@ def build_api() -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
     )
     app.add_middleware(BodyLimitMiddleware)
+    # For per-user responses. Cached responses are stored compressed and pass through.
+    app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=COMPRESSION_LEVEL)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in list_routers():
@@ -52,8 +61,10 @@ def build_api() -> FastAPI:
 def create_app(runtime: Runtime | None = None) -> FastAPI:
     """Without `runtime`, the environment configures the connections and the logs."""
     if runtime is None:
-        configure_logging()
-        runtime = get_process_runtime()
+        with exit_on_invalid_settings():
+            configure_logging()
+            runtime = get_process_runtime()
     app = build_api()
     app.state.runtime = runtime
+    app.state.response_renders = SingleFlight[bytes]()
     return app

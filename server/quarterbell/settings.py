@@ -1,6 +1,10 @@
 """Configuration, read from environment variables."""
 
-from pydantic import Field, SecretStr
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -22,7 +26,19 @@ class Settings(DatabaseSettings):
     market_data_url: str = Field(pattern=r"^https?://")
     market_data_api_key: SecretStr
     market_data_indexes: str = "^GSPC"
-    market_data_requests_per_minute: int = Field(default=60, gt=0)
+    # The busiest hour takes about 5,000 requests for 1,500 companies.
+    market_data_requests_per_minute: int = Field(default=150, gt=0)
 
     smtp_url: str = Field(pattern=r"^smtps?://", repr=False)
     mail_from: str
+
+
+@contextmanager
+def exit_on_invalid_settings() -> Iterator[None]:
+    """Name the missing and invalid variables in one line, without a traceback."""
+    try:
+        yield
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        print(f"Invalid environment variables. {'; '.join(problems)}", file=sys.stderr)
+        sys.exit(1)

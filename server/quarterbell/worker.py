@@ -5,9 +5,10 @@ from celery.signals import setup_logging
 from quarterbell.core.logs import configure_logging
 from quarterbell.core.task_queue import create_task_queue
 from quarterbell.features import import_feature_modules
-from quarterbell.settings import Settings
+from quarterbell.settings import Settings, exit_on_invalid_settings
 
-app = create_task_queue(Settings())
+with exit_on_invalid_settings():
+    app = create_task_queue(Settings())
 app.set_default()
 app.conf.beat_schedule = {
     name: entry

@@ -8,6 +8,7 @@ import psycopg
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
+from pydantic import SecretStr
 from sqlalchemy import make_url
 
 from quarterbell.core.database import Base
@@ -74,6 +75,14 @@ def settings(database_url, closed_port):
         smtp_url=f"smtp://127.0.0.1:{closed_port}",
         mail_from="Quarterbell <mail@quarterbell.example>",
     )
+
+
+@pytest.fixture
+def environment(settings, monkeypatch):
+    """Export the test settings as environment variables."""
+    for name, value in settings:
+        text = value.get_secret_value() if isinstance(value, SecretStr) else str(value)
+        monkeypatch.setenv(name.upper(), text)
 
 
 @pytest.fixture

@@ -1,7 +1,8 @@
 """The Redis cache of public GET responses.
 
 An entry is valid while it carries the current generation token. A sync replaces the token, which
-invalidates all entries at once, including those whose query was still running.
+invalidates all entries at once, including those whose query was still running. The concurrent
+requests of one process that miss the same entry share one render.
 """
 
 import gzip
@@ -14,17 +15,20 @@ from typing import Any, cast
 
 import structlog
 from fastapi import Request, Response
+from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 from redis import RedisError
 from redis.asyncio import Redis
 
 from quarterbell.core.runtime import Runtime
+from quarterbell.core.single_flight import SingleFlight
 
 logger = structlog.get_logger()
 
 # Bounds staleness when an invalidation could not reach Redis.
 ENTRY_TTL_SECONDS = 300
 GENERATION_KEY = "responses:generation"
+COMPRESSION_LEVEL = 5
 
 RouteHandler = Callable[[Request], Awaitable[Response]]
 
@@ -56,25 +60,30 @@ async def _load_compressed_body(request: Request, handler: RouteHandler) -> byte
     entry_key = runtime.build_redis_key(
         "responses", runtime.get_today().isoformat(), url_digest.hexdigest()
     )
+    renders: SingleFlight[bytes] = request.app.state.response_renders
     try:
         values = await redis.mget(runtime.build_redis_key(GENERATION_KEY), entry_key)
     except RedisError:
-        return await _render_compressed_body(request, handler)
+        return await renders.run_once(entry_key, lambda: _render_compressed_body(request, handler))
 
     generation, entry = cast(list[bytes | None], values)
     entry_prefix = (generation or b"") + b":"
     if entry is not None and entry.startswith(entry_prefix):
         return entry.removeprefix(entry_prefix)
 
-    body = await _render_compressed_body(request, handler)
-    with suppress(RedisError):
-        await redis.set(entry_key, entry_prefix + body, ex=ENTRY_TTL_SECONDS)
-    return body
+    async def render_entry() -> bytes:
+        body = await _render_compressed_body(request, handler)
+        with suppress(RedisError):
+            await redis.set(entry_key, entry_prefix + body, ex=ENTRY_TTL_SECONDS)
+        return body
+
+    # A request that follows an invalidation must not share a render that preceded it.
+    return await renders.run_once((entry_key, generation), render_entry)
 
 
 async def _render_compressed_body(request: Request, handler: RouteHandler) -> bytes:
     response = await handler(request)
-    return gzip.compress(response.body, compresslevel=5, mtime=0)
+    return await run_in_threadpool(gzip.compress, response.body, COMPRESSION_LEVEL, mtime=0)
 
 
 def _build_response(request: Request, compressed_body: bytes) -> Response:

@@ -10,6 +10,7 @@ from limits import RateLimitItemPerMinute
 from quarterbell.core.errors import ApiError
 from quarterbell.core.rate_limit import enforce_rate_limit
 from quarterbell.core.runtime import Runtime
+from quarterbell.core.task_queue import URGENT_QUEUE
 from quarterbell.summaries.assembly import assemble_summary
 from quarterbell.summaries.models import BuildStatus, SummaryBuild
 from quarterbell.summaries.schemas import PendingSummary, TranscriptSummary
@@ -94,7 +95,9 @@ def build_summary(runtime: Runtime, transcript_id: str, summarizer: Summarizer) 
 
 def _enqueue_build(runtime: Runtime, transcript_id: str) -> None:
     try:
-        runtime.task_queue.send_task(BUILD_TASK_NAME, args=[transcript_id], retry=False)
+        runtime.task_queue.send_task(
+            BUILD_TASK_NAME, args=[transcript_id], queue=URGENT_QUEUE, retry=False
+        )
     except OperationalError:
         # The build is completed at its deadline, like that of a dead worker.
         logger.warning("summary_enqueue_failed", transcript_id=transcript_id)

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 import structlog
-from sqlalchemy import ColumnElement, delete, event, select
+from sqlalchemy import ColumnElement, Connection, delete, event, select
 from sqlalchemy.orm import Session
 
 from quarterbell.companies.models import IS_COVERED, SIZE_ORDER, Company
@@ -39,6 +39,7 @@ class SyncContext:
     runtime: Runtime
     provider: MarketDataProvider
     report_progress: ProgressCallback | None = None
+    lock_connection: Connection | None = None
     changed_count: int = 0
     fetched_count: int = 0
     skipped_count: int = 0
@@ -80,9 +81,15 @@ class SyncContext:
             executor.shutdown(cancel_futures=True)
         return results
 
+    def check_lock(self) -> None:
+        """Raise `OperationalError` if the lock was lost, as in a PostgreSQL restart."""
+        if self.lock_connection:
+            self.lock_connection.execute(select(1))
+
     @contextmanager
     def begin_transaction(self) -> Iterator[Session]:
         """Commit on exit, then invalidate cached responses if an ORM object changed."""
+        self.check_lock()
         initial_count = self.changed_count
         with self.runtime.sessions.begin() as session:
             event.listen(session, "before_flush", self._count_changes)

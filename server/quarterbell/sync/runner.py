@@ -35,11 +35,12 @@ def run_sync(
     report_progress: ProgressCallback | None = None,
 ) -> SyncResult:
     """Raise `SyncError` when the sync fails, or when another process is running it."""
-    context = SyncContext(runtime, provider, report_progress)
-    with hold_sync_lock(runtime, resource.lock_name or resource.name):
+    with hold_sync_lock(runtime, resource.lock_name or resource.name) as lock_connection:
+        context = SyncContext(runtime, provider, report_progress, lock_connection)
         resource.sync(context)
         if context.skipped_count and not context.fetched_count:
             raise SyncError(f"Every request failed: {context.last_failure}")
+        context.check_lock()
         with runtime.sessions.begin() as session:
             session.merge(SyncSuccess(resource=resource.name, finished_at=runtime.clock()))
     result = SyncResult(context.changed_count, context.skipped_count)

@@ -1,3 +1,6 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Event
+
 import pytest
 from fastapi import APIRouter
 from fastapi.testclient import TestClient
@@ -54,6 +57,30 @@ def test_invalidation_discards_a_response_that_was_being_rendered(runtime):
         client.get("/counter")
 
         assert client.get("/counter").json() == 2
+
+
+def test_request_after_an_invalidation_does_not_wait_for_an_earlier_render(runtime):
+    is_rendering, is_released = Event(), Event()
+
+    def block_first_render():
+        if not is_rendering.is_set():
+            is_rendering.set()
+            is_released.wait(10)
+
+    app = create_counter_app(runtime, on_request=block_first_render)
+    with TestClient(app) as client, ThreadPoolExecutor() as executor:
+        executor.submit(client.get, "/counter")
+        is_rendering.wait(10)
+        invalidate_cached_responses(runtime)
+
+        response = client.get("/counter")
+        is_released.set()
+
+    assert response.json() == 2
+
+
+def test_large_uncached_response_is_compressed(client):
+    assert client.get("/openapi.json").headers["content-encoding"] == "gzip"
 
 
 def test_entries_expire_when_the_exchange_date_changes(client, clock):

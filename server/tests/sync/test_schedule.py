@@ -4,6 +4,7 @@ import pytest
 import time_machine
 from celery.schedules import crontab
 
+from quarterbell.core.task_queue import URGENT_QUEUE
 from quarterbell.sync import tasks
 from quarterbell.sync.lock import hold_sync_lock
 from quarterbell.sync.models import SyncSuccess
@@ -70,3 +71,11 @@ def test_task_skips_a_sync_that_is_already_running(runtime):
 
 def test_schedule_names_only_registered_resources():
     assert {entry["args"][0] for entry in tasks.BEAT_SCHEDULE.values()} <= set(RESOURCES)
+
+
+def test_only_the_actuals_poll_is_urgent():
+    entries = tasks.BEAT_SCHEDULE.values()
+
+    urgent_entries = [entry for entry in entries if entry["options"]["queue"] == URGENT_QUEUE]
+
+    assert urgent_entries == list_entries("actuals")

@@ -1,5 +1,6 @@
 """The API application factory."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -9,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from redis.asyncio import BlockingConnectionPool, Redis
+from uvicorn.config import STARTUP_FAILURE
 
 from quarterbell.core.body_limit import BodyLimitMiddleware
 from quarterbell.core.errors import ErrorBody, register_error_handlers
@@ -60,11 +62,14 @@ def build_api() -> FastAPI:
 
 def create_app(runtime: Runtime | None = None) -> FastAPI:
     """Without `runtime`, the environment configures the connections and the logs."""
+    app = build_api()
     if runtime is None:
-        with exit_on_invalid_settings():
+        # uvicorn restarts a worker process that exits with any other status.
+        with exit_on_invalid_settings(STARTUP_FAILURE):
             configure_logging()
             runtime = get_process_runtime()
-    app = build_api()
+        # A full collection would otherwise scan every imported object and pause a request.
+        gc.freeze()
     app.state.runtime = runtime
     app.state.response_renders = SingleFlight[bytes]()
     return app

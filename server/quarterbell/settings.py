@@ -34,11 +34,11 @@ class Settings(DatabaseSettings):
 
 
 @contextmanager
-def exit_on_invalid_settings() -> Iterator[None]:
+def exit_on_invalid_settings(exit_status: int = 1) -> Iterator[None]:
     """Name the missing and invalid variables in one line, without a traceback."""
     try:
         yield
     except ValidationError as error:
         problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         print(f"Invalid environment variables. {'; '.join(problems)}", file=sys.stderr)
-        sys.exit(1)
+        sys.exit(exit_status)

@@ -9,6 +9,7 @@ from quarterbell.companies.cap_classes import CAP_BOUNDS, CapClass
 from quarterbell.companies.models import Company
 from quarterbell.companies.search_key import build_search_key
 from quarterbell.companies.symbols import COMPACT_SYMBOL, get_compact_symbol, normalize_symbol
+from quarterbell.core.database import build_any_condition
 from quarterbell.core.errors import InvalidRequestError
 
 MAX_SYMBOL_COUNT = 200
@@ -32,7 +33,7 @@ SymbolsDependency = Annotated[list[str] | None, Depends(_parse_symbols)]
 
 
 def build_symbols_condition(symbols: list[str] | None) -> ColumnElement[bool]:
-    return true() if symbols is None else Company.symbol.in_(symbols)
+    return true() if symbols is None else build_any_condition(Company.symbol, symbols)
 
 
 def build_cap_condition(cap: CapClass | None) -> ColumnElement[bool]:

@@ -1,12 +1,12 @@
 """Company search and the company page."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
 from typing import Annotated
 
 from pydantic import Field, FiniteFloat, TypeAdapter
-from sqlalchemy import select, tuple_
+from sqlalchemy import case, select, tuple_
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from quarterbell.companies.cap_classes import CapClass, get_cap_class
@@ -19,6 +19,7 @@ from quarterbell.companies.filters import (
 from quarterbell.companies.models import IS_COVERED, SIZE_ORDER, Company
 from quarterbell.companies.schemas import CompanyDetail, CompanyOverview, CompanyReport
 from quarterbell.companies.symbols import CanonicalSymbol, resolve_symbol
+from quarterbell.core.database import build_any_condition
 from quarterbell.core.pagination import Page, build_page, decode_cursor
 from quarterbell.core.runtime import Runtime
 from quarterbell.dividends.service import find_next_dividends
@@ -60,8 +61,7 @@ def list_companies(
     with runtime.sessions() as session:
         rows = session.execute(query).all()
         companies = [row.Company for row in rows]
-        events = _load_events(session, companies, runtime.get_today())
-        overviews = _build_overviews(session, companies, events, runtime.get_today())
+        overviews = _build_overviews(session, companies, runtime.get_today())
     sort_keys = {company.symbol: (*order, company.symbol) for company, *order in rows}
     return build_page(overviews, limit, lambda overview: sort_keys[overview.symbol])
 
@@ -69,8 +69,13 @@ def list_companies(
 def get_company(runtime: Runtime, spelling: str) -> CompanyDetail:
     with runtime.sessions() as session:
         company = session.get_one(Company, resolve_symbol(session, spelling))
-        events = _load_events(session, [company], runtime.get_today())
-        [overview] = _build_overviews(session, [company], events, runtime.get_today())
+        events = session.scalars(
+            select(EarningsEvent)
+            .where(EarningsEvent.symbol == company.symbol)
+            .where(build_listed_condition(runtime.get_today()))
+            .order_by(EarningsEvent.date.desc())
+        ).all()
+        [overview] = _build_overviews(session, [company], runtime.get_today())
         quote = session.get(Quote, company.symbol)
         candles = load_final_candles(session, company.symbol, runtime.clock())
     reports = [
@@ -78,7 +83,7 @@ def get_company(runtime: Runtime, spelling: str) -> CompanyDetail:
             **dict(build_calendar_item(event, company)),
             price_reaction_percent=calculate_price_reaction(event, candles),
         )
-        for event in reversed(events[company.symbol])
+        for event in events
     ]
     return CompanyDetail(
         **dict(overview),
@@ -90,36 +95,36 @@ def get_company(runtime: Runtime, spelling: str) -> CompanyDetail:
     )
 
 
-def _load_events(
-    session: Session, companies: Sequence[Company], today: date
-) -> dict[str, list[EarningsEvent]]:
-    """Return the listed events of each company, oldest first."""
-    events = defaultdict(list)
-    for event in session.scalars(
+def _find_nearest_events(
+    session: Session, symbols: list[str], today: date
+) -> dict[tuple[str, EventStatus], EarningsEvent]:
+    """Find the next scheduled event and the last reported event of each of `symbols`."""
+    is_reported = EarningsEvent.status == EventStatus.REPORTED
+    day_count = EarningsEvent.date - today
+    events = session.scalars(
         select(EarningsEvent)
-        .where(EarningsEvent.symbol.in_(company.symbol for company in companies))
-        .where(build_listed_condition(today))
-        .order_by(EarningsEvent.date)
-    ):
-        events[event.symbol].append(event)
-    return events
+        .ext(distinct_on(EarningsEvent.symbol, EarningsEvent.status))
+        .where(build_any_condition(EarningsEvent.symbol, symbols), build_listed_condition(today))
+        .where(is_reported | (EarningsEvent.date >= today))
+        .order_by(
+            EarningsEvent.symbol,
+            EarningsEvent.status,
+            case((is_reported, -day_count), else_=day_count),
+        )
+    )
+    return {(event.symbol, event.status): event for event in events}
 
 
 def _build_overviews(
-    session: Session,
-    companies: Sequence[Company],
-    events: dict[str, list[EarningsEvent]],
-    today: date,
+    session: Session, companies: Sequence[Company], today: date
 ) -> list[CompanyOverview]:
-    dividends = find_next_dividends(session, [company.symbol for company in companies], today)
+    symbols = [company.symbol for company in companies]
+    events = _find_nearest_events(session, symbols, today)
+    dividends = find_next_dividends(session, symbols, today)
     overviews = []
     for company in companies:
-        reported = [e for e in events[company.symbol] if e.status is EventStatus.REPORTED]
-        upcoming = [
-            event
-            for event in events[company.symbol]
-            if event.status is EventStatus.SCHEDULED and event.date >= today
-        ]
+        next_event = events.get((company.symbol, EventStatus.SCHEDULED))
+        last_event = events.get((company.symbol, EventStatus.REPORTED))
         overviews.append(
             CompanyOverview(
                 symbol=company.symbol,
@@ -130,8 +135,8 @@ def _build_overviews(
                 industry=company.industry,
                 logo_url=company.logo_url,
                 is_covered=bool(company.indexes),
-                next_report=build_calendar_item(upcoming[0], company) if upcoming else None,
-                last_report=build_calendar_item(reported[-1], company) if reported else None,
+                next_report=build_calendar_item(next_event, company) if next_event else None,
+                last_report=build_calendar_item(last_event, company) if last_event else None,
                 next_dividend=dividends.get(company.symbol),
             )
         )

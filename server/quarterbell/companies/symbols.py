@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from starlette.convertors import StringConvertor, register_url_convertor
 
 from quarterbell.companies.models import Company
+from quarterbell.core.database import build_any_condition
 from quarterbell.core.errors import NotFoundError
 
 SYMBOL_PATTERN = r"^[A-Z0-9]{1,10}(\.[A-Z0-9]{1,4}){0,2}$"
@@ -48,7 +49,11 @@ def resolve_symbols(session: Session, spellings: Iterable[str]) -> dict[str, str
     """Map each of `spellings` that names a stored company to its symbol, with one query."""
     compact_symbols = {spelling: get_compact_symbol(spelling) for spelling in spellings}
     candidates = set(
-        session.scalars(select(Company.symbol).where(COMPACT_SYMBOL.in_(compact_symbols.values())))
+        session.scalars(
+            select(Company.symbol).where(
+                build_any_condition(COMPACT_SYMBOL, compact_symbols.values())
+            )
+        )
     )
     by_compact_symbol = {get_compact_symbol(symbol): symbol for symbol in sorted(candidates)}
     resolved = {}

@@ -3,6 +3,7 @@ from datetime import date
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from quarterbell.core.database import build_any_condition
 from quarterbell.dividends.models import Dividend
 from quarterbell.dividends.schemas import UpcomingDividend
 
@@ -12,7 +13,7 @@ def find_next_dividends(
 ) -> dict[str, UpcomingDividend]:
     dividends = session.scalars(
         select(Dividend)
-        .where(Dividend.symbol.in_(symbols), Dividend.ex_date >= today)
+        .where(build_any_condition(Dividend.symbol, symbols), Dividend.ex_date >= today)
         .order_by(Dividend.ex_date.desc())
     )
     # The earliest dividend of a symbol is the last one assigned.

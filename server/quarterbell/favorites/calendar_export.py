@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from quarterbell.companies.models import Company
 from quarterbell.companies.symbols import resolve_symbols
+from quarterbell.core.database import build_any_condition
 from quarterbell.core.runtime import Runtime
 from quarterbell.earnings.models import EarningsEvent, EventStatus, ReportSession
 
@@ -24,7 +25,9 @@ def export_calendar(runtime: Runtime, spellings: Iterable[str]) -> bytes:
             select(EarningsEvent, Company.name)
             .join(Company)
             .where(
-                EarningsEvent.symbol.in_(resolve_symbols(session, spellings).values()),
+                build_any_condition(
+                    EarningsEvent.symbol, resolve_symbols(session, spellings).values()
+                ),
                 EarningsEvent.status == EventStatus.SCHEDULED,
                 EarningsEvent.date >= runtime.get_today(),
             )

@@ -7,7 +7,7 @@ import structlog
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from quarterbell.companies.membership import store_index_members
+from quarterbell.companies.membership import build_member_condition, store_index_members
 from quarterbell.companies.models import Company
 from quarterbell.market_data.provider import MarketDataProvider
 from quarterbell.market_data.records import IndexMembers, ProviderProfile
@@ -53,7 +53,7 @@ def sync_companies(context: SyncContext) -> None:
 
 
 def _detect_truncation(session: Session, index: str, members: IndexMembers) -> IndexMembers:
-    query = select(func.count()).where(func.array_position(Company.indexes, index).is_not(None))
+    query = select(func.count()).where(build_member_condition(index))
     if session.execute(query).scalar_one() - len(members.constituents) <= MAX_INDEX_SHRINKAGE:
         return members
     logger.warning("index_truncated", index=index, member_count=len(members.constituents))

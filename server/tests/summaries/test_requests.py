@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from quarterbell.core.task_queue import URGENT_QUEUE
 from quarterbell.summaries.extractive.summarizer import ExtractiveSummarizer
 from quarterbell.summaries.service import BUILD_RATE_LIMIT, build_summary
 from quarterbell.summaries.store import find_summary
@@ -21,7 +22,7 @@ def transcripts(runtime):
 
 
 def count_queued_tasks(runtime):
-    return runtime.redis.llen(runtime.build_redis_key("celery", "celery"))
+    return runtime.redis.llen(runtime.build_redis_key("celery", URGENT_QUEUE))
 
 
 def test_first_request_is_accepted_for_building(client):

@@ -2,7 +2,7 @@ import {getLoopbackUrl, type Ports} from '../ports';
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432/quarterbell_dev';
-export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
+const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
 
 export interface StackOptions {
   ports: Ports;

@@ -93,3 +93,20 @@ test('a published result settles the open prediction', async ({phone}) => {
 
   await expect(phone.getText('Settled')).toBeVisible();
 });
+
+test('a published result shows the final split with the user’s vote', async ({
+  phone,
+}) => {
+  const email = createEmail();
+  const report = await pickOpenReport();
+  await castVote(report, 'miss', await createToken(email));
+  await signInFromMore(phone, email);
+  await phone.openCompany(report.symbol);
+  await expect(phone.getText(/^\d+% Miss$/)).toBeVisible();
+
+  await publishResult(report);
+
+  await expect(
+    phone.getText('How investors voted · You said Miss'),
+  ).toBeVisible();
+});

@@ -45,7 +45,10 @@ test('acceptance check 10: Offline cache', async ({phone}) => {
   await expect(phone.getButton('Summarize')).toBeDisabled();
 });
 
-test('a summary line scrolls to its highlighted passage', async ({phone}) => {
+test('a summary line scrolls to its highlighted passage on a small phone', async ({
+  phone,
+}) => {
+  await phone.page.setViewportSize({width: 320, height: 640});
   await openLatestCall(phone, 'NVDA');
   await phone.tap('Summarize');
 

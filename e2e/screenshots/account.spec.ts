@@ -56,8 +56,9 @@ test('prediction record', async ({phone}) => {
   const settledReport = await pickOpenReport();
   await castVote(settledReport, 'beat', token);
   await publishResult(settledReport);
-  await castVote(await pickOpenReport(), 'beat', token);
-  await castVote(await pickOpenReport(), 'miss', token);
+  const openReport = await pickOpenReport(settledReport);
+  await castVote(openReport, 'beat', token);
+  await castVote(await pickOpenReport(openReport), 'miss', token);
   await expect(phone.getText('2 votes')).toBeVisible();
   await phone.capture('predictions');
   await phone.tap('Back');

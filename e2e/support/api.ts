@@ -76,10 +76,15 @@ export async function pickSmallReport(
   return report;
 }
 
-/** A report that stays open for voting throughout the test run. */
-export function pickOpenReport(): Promise<CalendarItem> {
+/** A report that stays open for voting throughout the test run, other than `excludedReport`. */
+export function pickOpenReport(
+  excludedReport?: CalendarItem,
+): Promise<CalendarItem> {
   return pickSmallReport(
-    ({date, session}) => date >= '2027-02-01' && session !== 'unknown',
+    ({id, date, session}) =>
+      id !== excludedReport?.id &&
+      date >= '2027-02-01' &&
+      session !== 'unknown',
   );
 }
 

@@ -2,7 +2,7 @@ import {expect} from '@playwright/test';
 import type {Phone} from './Phone';
 
 /** Pastes `text` on the open Import screen and waits for the review. */
-export async function reviewSymbols(phone: Phone, text: string): Promise<void> {
+async function reviewSymbols(phone: Phone, text: string): Promise<void> {
   await phone.page.getByLabel('Paste symbols').fill(text);
   await phone.tap('Review symbols');
   await expect(phone.getText('Review your import')).toBeVisible();

@@ -20,6 +20,11 @@ export async function refreshUser({api, session}: AppRuntime): Promise<void> {
   }
 }
 
+/** A list that was filtered by `symbols` reveals the account's favorites too. */
+function isAccountQuery(queryHash: string): boolean {
+  return queryHash.startsWith('["account"') || queryHash.includes('"symbols":');
+}
+
 /** Merges or removes device data when the user changes, which a background task can cause too. */
 export function watchUserChanges(runtime: AppRuntime): void {
   const {favorites, queryClient, services, session} = runtime;
@@ -30,7 +35,7 @@ export function watchUserChanges(runtime: AppRuntime): void {
     }
     clearConfirmedAlerts(runtime);
     favorites.setState({confirmedSymbols: [], overflowSymbols: []});
-    deleteQueries(queryClient, services.storage, 'account').catch(
+    deleteQueries(queryClient, services.storage, isAccountQuery).catch(
       services.crashReporter.reportError,
     );
   });

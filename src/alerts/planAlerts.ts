@@ -8,7 +8,7 @@ import {formatDollars} from '@utils/numbers';
 import {formatSession} from '@utils/reports';
 
 /** Android holds 50 pending notifications per app, and iOS 64. */
-export const MAX_PENDING_ALERTS = 50;
+const MAX_PENDING_ALERTS = 50;
 
 const MORNING = {name: 'morning', dayOffset: 0, time: '08:00'};
 const EVENING = {name: 'evening', dayOffset: -1, time: '20:00'};

@@ -46,18 +46,21 @@ export function createQueryClient(storage: KeyValueStorage): QueryClient {
   });
 }
 
-/** Deletes the queries whose key starts with `rootKey`, or all, from memory and from storage. */
+/** Deletes queries from memory and from storage. `isDeleted` receives a query key as JSON. */
 export async function deleteQueries(
   queryClient: QueryClient,
   storage: KeyValueStorage,
-  rootKey?: string,
+  isDeleted: (queryHash: string) => boolean = () => true,
 ): Promise<void> {
-  queryClient.removeQueries({queryKey: rootKey ? [rootKey] : []});
-  const keyPrefix = `${CACHE_KEY_PREFIX}-[${rootKey ? JSON.stringify(rootKey) : ''}`;
+  queryClient.removeQueries({predicate: ({queryHash}) => isDeleted(queryHash)});
+  const keyPrefix = `${CACHE_KEY_PREFIX}-`;
   const keys = await storage.getAllKeys();
   await Promise.all(
     keys
-      .filter(key => key.startsWith(keyPrefix))
+      .filter(
+        key =>
+          key.startsWith(keyPrefix) && isDeleted(key.slice(keyPrefix.length)),
+      )
       .map(key => storage.removeItem(key)),
   );
 }

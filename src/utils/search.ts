@@ -1,5 +1,5 @@
 /** Lowercases `text` and removes accents, punctuation and spaces. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()

@@ -29,7 +29,7 @@ export function BackHeader({title, subtitle, actions}: BackHeaderProps) {
           </Text>
         )}
         {subtitle && (
-          <Text variant="caption" color="textMuted" numberOfLines={1} isCompact>
+          <Text variant="caption" color="textMuted" numberOfLines={2} isCompact>
             {subtitle}
           </Text>
         )}

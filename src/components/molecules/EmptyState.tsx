@@ -1,11 +1,14 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {t} from 'i18next';
 import {Button, type ButtonProps} from '@components/atoms/Button';
 import {Icon, type IconName} from '@components/atoms/Icon';
 import {Text} from '@components/atoms/Text';
 import {createThemedStyles} from '@context/ThemeContext';
 
-export interface EmptyStateProps {
+/** On a shorter screen the illustration would push the message under the tab bar. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   body: string;
@@ -15,11 +18,15 @@ export interface EmptyStateProps {
 
 export function EmptyState({icon, title, body, actions = []}: EmptyStateProps) {
   const styles = useStyles();
+  const hasIllustration =
+    useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View style={styles.container}>
-      <View style={styles.tile}>
-        <Icon name={icon} size={40} color="accent" />
-      </View>
+      {hasIllustration && (
+        <View style={styles.tile}>
+          <Icon name={icon} size={40} color="accent" />
+        </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
@@ -56,11 +63,11 @@ export function NoSearchResults({search, onClear}: NoSearchResultsProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: {paddingHorizontal: 12, paddingVertical: 32, gap: 8},
+  container: {paddingHorizontal: 12, paddingVertical: 20, gap: 8},
   tile: {
     width: 84,
     height: 84,
-    marginBottom: 12,
+    marginVertical: 12,
     borderRadius: 28,
     alignSelf: 'center',
     alignItems: 'center',

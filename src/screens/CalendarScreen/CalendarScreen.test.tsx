@@ -209,6 +209,19 @@ test('search answers when a company reports, whatever day is shown', async () =>
   ).toBeVisible();
 });
 
+test('search finds a favorite while offline', async () => {
+  const device = await launchWithReports([]);
+  device.api.on('GET /companies', buildPage([buildCompany({name: 'Crocs'})]));
+  await act(async () => addFavorites(device.runtime, ['CROX']));
+  await advanceTime();
+  await device.setOnline(false);
+  await device.launch();
+
+  await search('crocs');
+
+  expect(listRowSymbols()).toEqual(['CROX']);
+});
+
 test('returning to the tab refreshes a stale list', async () => {
   const device = await launchWithReports([buildReport()]);
   await openTab('More');

@@ -24,14 +24,17 @@ function getRowKey(row: Row): string {
   return 'id' in row ? row.id : row.symbol;
 }
 
-function getSearchContent({searchQuery}: CalendarState): ListContent {
+function getSearchContent({companySearch}: CalendarState): ListContent {
+  const {query, companies, isLimitedToDevice} = companySearch;
   const header = {
-    title: t('calendar.searchResults'),
+    title: t(
+      isLimitedToDevice ? 'calendar.savedResults' : 'calendar.searchResults',
+    ),
     detail: t('calendar.searchResultsDetail'),
   };
   return {
-    query: searchQuery,
-    sections: [{key: 'search', header, items: searchQuery.data?.items ?? []}],
+    query,
+    sections: [{key: 'search', header, items: companies}],
     filters: null,
   };
 }

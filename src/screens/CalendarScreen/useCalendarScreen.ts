@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useRoute, type RouteProp} from '@react-navigation/native';
-import {useCompanySearchQuery} from '@api/queries/companies';
 import {useFavoriteSymbols} from '@hooks/useFavoriteSymbols';
 import {usePreference} from '@hooks/usePreference';
 import type {TabParamList} from '@navigation/routes';
+import {useCompanySearch} from './useCompanySearch';
 import {usePastReports} from './usePastReports';
 import {useUpcomingReports} from './useUpcomingReports';
 
@@ -39,7 +39,7 @@ export function useCalendarScreen() {
     setChosenDate,
     search,
     setSearch,
-    searchQuery: useCompanySearchQuery(search),
+    companySearch: useCompanySearch(search),
     upcoming: useUpcomingReports(choice, chosenDate),
     past: usePastReports(choice, mode === 'past'),
   };

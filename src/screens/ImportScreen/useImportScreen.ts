@@ -15,7 +15,7 @@ import {
   uploadWatchlistText,
 } from '@src/favorites/uploadWatchlist';
 
-export type ImportSource = 'file' | 'text';
+type ImportSource = 'file' | 'text';
 export type ImportState = ReturnType<typeof useImportScreen>;
 
 function getUploadErrorText(error: Error): string {

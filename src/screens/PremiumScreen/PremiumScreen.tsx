@@ -1,16 +1,18 @@
-import {Linking, StyleSheet, View} from 'react-native';
 import {t} from 'i18next';
 import {Button} from '@components/atoms/Button';
 import {BackHeader} from '@components/molecules/BackHeader';
+import {LegalLinks} from '@components/molecules/LegalLinks';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {useServices} from '@context/RuntimeContext';
+import {useOpenUrl} from '@hooks/useOpenUrl';
 import {Benefits} from './partials/Benefits';
 import {ActiveHero, OfferHero} from './partials/PremiumHero';
 import {PurchaseActions} from './partials/PurchaseActions';
 import {usePremiumScreen} from './usePremiumScreen';
 
 export function PremiumScreen() {
-  const {billing, config} = useServices();
+  const {billing} = useServices();
+  const openUrl = useOpenUrl();
   const premium = usePremiumScreen();
   const {user} = premium;
   return (
@@ -25,27 +27,12 @@ export function PremiumScreen() {
         <Button
           variant="secondary"
           label={t('premium.manage')}
-          onPress={() => Linking.openURL(billing.manageUrl)}
+          onPress={() => openUrl(billing.manageUrl)}
         />
       ) : (
         <PurchaseActions {...premium} />
       )}
-      <View style={styles.links}>
-        <Button
-          variant="link"
-          label={t('premium.terms')}
-          onPress={() => Linking.openURL(config.termsUrl)}
-        />
-        <Button
-          variant="link"
-          label={t('premium.privacy')}
-          onPress={() => Linking.openURL(config.privacyUrl)}
-        />
-      </View>
+      <LegalLinks />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
-});

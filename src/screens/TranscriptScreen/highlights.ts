@@ -23,7 +23,7 @@ export function findMatches(
   }));
 }
 
-export interface TextRun {
+interface TextRun {
   text: string;
   emphasis: 'none' | 'match' | 'focus';
 }

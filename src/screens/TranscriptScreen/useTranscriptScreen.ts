@@ -9,6 +9,20 @@ import {
   type TextRange,
 } from './passages';
 
+const PASSAGE_TOP_MARGIN = 16;
+
+/** An animated scroll would miss, because the rows that it passes are measured on the way. */
+function scrollToPassage(
+  list: FlashListRef<Passage> | null,
+  index: number,
+): void {
+  list?.scrollToIndex({
+    index,
+    animated: false,
+    viewOffset: -PASSAGE_TOP_MARGIN,
+  });
+}
+
 export function useTranscriptScreen(transcriptId: string) {
   const listRef = useRef<FlashListRef<Passage>>(null);
   const query = useTranscriptQuery(transcriptId);
@@ -31,7 +45,7 @@ export function useTranscriptScreen(transcriptId: string) {
       passage => focusedRange && isOverlapping(passage, focusedRange),
     );
     if (index >= 0) {
-      listRef.current?.scrollToIndex({index, viewOffset: -24});
+      scrollToPassage(listRef.current, index);
     }
   }, [focusedRange, passages]);
 
@@ -66,11 +80,11 @@ export function useTranscriptScreen(transcriptId: string) {
     },
     returnToSummary() {
       setCitation(null);
-      listRef.current?.scrollToOffset({offset: 0});
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
     },
     jumpToQuestions:
       questionsIndex > 0
-        ? () => listRef.current?.scrollToIndex({index: questionsIndex})
+        ? () => scrollToPassage(listRef.current, questionsIndex)
         : undefined,
   };
 }

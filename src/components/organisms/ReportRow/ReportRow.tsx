@@ -5,6 +5,7 @@ import type {CalendarItem} from '@api/schema';
 import {Badge} from '@components/atoms/Badge';
 import {Text} from '@components/atoms/Text';
 import {CompanyRow} from '@components/molecules/CompanyRow';
+import {formatDate} from '@utils/dates';
 import {formatCompactDollars, formatDollars} from '@utils/numbers';
 import {
   formatMove,
@@ -17,6 +18,8 @@ import {describeFigures} from './describeFigures';
 interface ReportRowProps {
   report: CalendarItem;
   today: string;
+  /** Names a result's weekday, for a list that is not grouped by day. */
+  hasWeekday?: boolean;
   isFavorite?: boolean;
   onPress(symbol: string): void;
   accessory?: ReactNode;
@@ -25,15 +28,22 @@ interface ReportRowProps {
 export const ReportRow = memo(function ReportRowContent({
   report,
   today,
+  hasWeekday,
   ...rowProps
 }: ReportRowProps) {
   const isReported = report.status === 'reported';
+  const time = [
+    hasWeekday && formatDate(report.date, 'weekday'),
+    formatSession(report),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const note = isAwaitingResults(report, today)
     ? `${t('report.awaitingResults')} · ${formatSession(report)}`
     : formatMove(report);
   const spokenParts = [
     note,
-    !isAwaitingResults(report, today) && formatSession(report),
+    !isAwaitingResults(report, today) && time,
     getOutcomeBadge(report)?.label,
     describeFigures(report),
   ];
@@ -50,7 +60,11 @@ export const ReportRow = memo(function ReportRowContent({
       logoUrl={report.logoUrl}
       spokenDetails={spokenParts.filter(Boolean).join(', ')}
       trailing={
-        isReported ? <Outcome report={report} /> : <Estimates report={report} />
+        isReported ? (
+          <Outcome report={report} time={time} />
+        ) : (
+          <Estimates report={report} />
+        )
       }
       footer={isReported ? <Results report={report} /> : noteLine}
     />
@@ -74,13 +88,13 @@ function Estimates({report}: {report: CalendarItem}) {
   );
 }
 
-function Outcome({report}: {report: CalendarItem}) {
+function Outcome({report, time}: {report: CalendarItem; time: string}) {
   const badge = getOutcomeBadge(report);
   return (
     <>
       {badge && <Badge {...badge} />}
       <Text variant="caption" color="textMuted">
-        {formatSession(report)}
+        {time}
       </Text>
     </>
   );

@@ -1,6 +1,6 @@
 import type {SectionHeaderProps} from '@components/molecules/SectionHeader';
 
-export const ROWS_PER_AD = 12;
+const ROWS_PER_AD = 12;
 
 /** The rows of one card, under an optional header. */
 export interface ListSection<Item> {

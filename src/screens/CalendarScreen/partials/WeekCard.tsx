@@ -37,7 +37,8 @@ function formatWeekTitle(
     return title;
   }
   const count = days.reduce((total, day) => total + (day.reportCount ?? 0), 0);
-  return `${title} · ${formatReportCount(count)}`;
+  // A no-break space keeps the count with its noun when the title wraps.
+  return `${title} · ${formatReportCount(count).replace(' ', '\u00a0')}`;
 }
 
 /** The date strip: one page per week, changed by a swipe or the arrows. */

@@ -2,6 +2,7 @@ import {t} from 'i18next';
 import type {CompanyReport} from '@api/schema';
 import {Card} from '@components/atoms/Card';
 import {StatRow} from '@components/molecules/StatRow';
+import {FinalSplit} from '@components/organisms/PredictionPanel/FinalSplit';
 import {
   formatCompactDollars,
   formatDollars,
@@ -56,6 +57,7 @@ export function RecentResultCard({report}: {report: CompanyReport}) {
           },
         ]}
       />
+      <FinalSplit eventId={report.id} />
     </Card>
   );
 }

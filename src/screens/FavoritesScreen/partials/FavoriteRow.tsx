@@ -21,7 +21,7 @@ export const FavoriteRow = memo(function FavoriteRowContent({
   };
   const result = getRecentResult({symbol, company}, today);
   if (result) {
-    return <ReportRow report={result} today={today} {...rowProps} />;
+    return <ReportRow report={result} today={today} hasWeekday {...rowProps} />;
   }
   return company ? (
     <NextReportRow company={company} {...rowProps} />

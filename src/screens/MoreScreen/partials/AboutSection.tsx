@@ -24,13 +24,13 @@ export function AboutSection() {
         />
         <MenuRow
           icon="file-document-outline"
-          title={t('premium.terms')}
+          title={t('common.terms')}
           trailing={externalIcon}
           onPress={() => openUrl(termsUrl)}
         />
         <MenuRow
           icon="shield-lock-outline"
-          title={t('premium.privacy')}
+          title={t('common.privacy')}
           trailing={externalIcon}
           onPress={() => openUrl(privacyUrl)}
         />

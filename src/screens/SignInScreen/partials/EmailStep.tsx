@@ -4,9 +4,8 @@ import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
 import {Icon} from '@components/atoms/Icon';
 import {Text} from '@components/atoms/Text';
+import {LegalLinks} from '@components/molecules/LegalLinks';
 import {TextField} from '@components/molecules/TextField';
-import {useServices} from '@context/RuntimeContext';
-import {useOpenUrl} from '@hooks/useOpenUrl';
 import type {SignInState} from '../useSignInScreen';
 
 const BENEFITS = [
@@ -16,8 +15,6 @@ const BENEFITS = [
 ] as const;
 
 export function EmailStep({signIn}: {signIn: SignInState}) {
-  const {config} = useServices();
-  const openUrl = useOpenUrl();
   return (
     <>
       <TextField
@@ -50,18 +47,7 @@ export function EmailStep({signIn}: {signIn: SignInState}) {
           </View>
         ))}
       </Card>
-      <View style={styles.links}>
-        <Button
-          variant="link"
-          label={t('signIn.terms')}
-          onPress={() => openUrl(config.termsUrl)}
-        />
-        <Button
-          variant="link"
-          label={t('signIn.privacy')}
-          onPress={() => openUrl(config.privacyUrl)}
-        />
-      </View>
+      <LegalLinks />
     </>
   );
 }
@@ -70,5 +56,4 @@ const styles = StyleSheet.create({
   benefits: {marginTop: 12, gap: 14},
   benefit: {flexDirection: 'row', alignItems: 'center', gap: 12},
   benefitText: {flex: 1},
-  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
 });

@@ -25,6 +25,7 @@ export function SummaryPanel({
   const {summary, request} = useSummary(transcriptId);
   const [isHidden, setIsHidden] = useState(false);
   const isUnavailable = useIsOffline(query) && !summary;
+  const error = isUnavailable ? null : request.error;
 
   if (summary && !isHidden) {
     return (
@@ -40,8 +41,8 @@ export function SummaryPanel({
     if (isUnavailable) {
       return t('transcript.summary.offline');
     }
-    if (request.error) {
-      return getErrorText(request.error);
+    if (error) {
+      return getErrorText(error);
     }
     return t(
       request.isPending
@@ -55,14 +56,12 @@ export function SummaryPanel({
       <Text variant="overline" color="accent">
         {t('transcript.summary.title')}
       </Text>
-      <Text
-        aria-live="polite"
-        color={request.error ? 'onHeroNegative' : 'onHero'}>
+      <Text aria-live="polite" color={error ? 'onHeroNegative' : 'onHero'}>
         {getStatusText()}
       </Text>
       <Button
-        icon={request.error ? 'refresh' : 'text-box-check-outline'}
-        label={t(request.error ? 'common.retry' : 'transcript.summary.request')}
+        icon={error ? 'refresh' : 'text-box-check-outline'}
+        label={t(error ? 'common.retry' : 'transcript.summary.request')}
         onPress={() => (summary ? setIsHidden(false) : request.mutate())}
         isLoading={request.isPending}
         isDisabled={isUnavailable || summary === undefined}

@@ -2,6 +2,7 @@ import type {CalendarItem} from '@api/schema';
 import {groupBy} from '@utils/groupBy';
 import {buildPage} from './factories';
 import type {FakeApi, RecordedRequest} from './fakes/FakeApi';
+import {TestDevice} from './TestDevice';
 
 /** Serves `reports` and their day counts, filtered by the requested dates. */
 export function serveCalendar(api: FakeApi, reports: CalendarItem[]): void {
@@ -15,4 +16,11 @@ export function serveCalendar(api: FakeApi, reports: CalendarItem[]): void {
       [...groups].map(([date, items]) => ({date, count: items.length})),
     );
   });
+}
+
+export async function launchWithReports(reports) {
+  const device = new TestDevice();
+  serveCalendar(device.api, reports);
+  await device.launch();
+  return device;
 }

@@ -51,3 +51,21 @@ test('failing server', async ({phone}) => {
   await phone.choose('Past');
   await phone.capture('calendar-error');
 });
+
+test('recovery from a crash', async ({phone}) => {
+  await expect(phone.getButton(/^CAT, /)).toBeVisible();
+  await phone.setNetwork('offline');
+  await phone.page.evaluate(() => {
+    for (const [key, value] of Object.entries(localStorage)) {
+      localStorage[key] = value.replace(
+        /"epsActual":([\d.]+)/g,
+        '"epsActual":"$1"',
+      );
+    }
+  });
+  await phone.page.reload();
+  await expect(phone.getButton('Start again')).toBeVisible();
+  await phone.capture('recovery');
+  // React logs the error that the boundary caught.
+  phone.problems.length = 0;
+});

@@ -10,7 +10,7 @@ test('empty list and adding', async ({phone}) => {
 });
 
 test('list', async ({phone}) => {
-  await importSymbols(phone, 'AAPL MSFT CROX NVDA MOG.A DECK COST JPM');
+  await importSymbols(phone, 'AAPL MSFT CROX NVDA MOG.A DECK COST CAT');
   await expect(phone.page.getByRole('alert')).toBeHidden();
   await phone.capture('favorites');
   await phone.setNetwork('offline');
@@ -32,4 +32,12 @@ test('import', async ({phone}) => {
   await chooseFile(phone, BROKER_FILE);
   await expect(phone.getText('Review your import')).toBeVisible();
   await phone.capture('import-review');
+});
+
+test('leaving a typed import', async ({phone}) => {
+  await phone.openTab('Favorites');
+  await phone.tap('Import a watchlist');
+  await phone.page.getByLabel('Paste symbols').fill('AAPL, MSFT');
+  await phone.tap('Back');
+  await phone.capture('import-discard');
 });

@@ -17,6 +17,10 @@ test('offer and purchase states', async ({phone}) => {
   await phone.page.evaluate(() => window.devTools.fakeStore.grant());
   await expect(phone.getText('You’re Premium')).toBeVisible();
   await phone.capture('premium-active');
+  await phone.tap('Back');
+  await phone.tap('Account');
+  await phone.tap(/^Delete account/);
+  await phone.capture('account-delete-subscriber');
 });
 
 test('unavailable offer', async ({phone}) => {

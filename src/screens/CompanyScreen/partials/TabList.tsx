@@ -7,6 +7,7 @@ import {RowGroup} from '@components/molecules/RowGroup';
 import {SearchField} from '@components/molecules/SearchField';
 import {QueryPlaceholder} from '@components/organisms/QueryPlaceholder';
 import {useLocalSearch} from '@hooks/useLocalSearch';
+import {useRetryToast} from '@hooks/useRetryToast';
 
 const ROWS_PER_PAGE = 20;
 
@@ -28,6 +29,7 @@ export function TabList<Item>(props: TabListProps<Item>) {
     props.getSearchFields,
   );
   const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
+  useRetryToast(props.query);
 
   function renderRows() {
     if (props.items === undefined) {

@@ -8,15 +8,16 @@ from quarterbell.transcripts.schemas import TranscriptSegment
 from quarterbell.transcripts.segments import list_management_indexes
 
 BOUNDARY_PATTERN = re.compile(
-    r"""\n|(?<=[.?!]) (?=["“]?[A-Z0-9$])|(?<=[.?!]["”]) (?=[A-Z])|; |(?<=as follows): """
+    r"""\n|(?<=[.?!]) (?=["“]?[\w$])|(?<=[.?!]["”]) (?=[A-Z])|; |(?<=as follows): """
 )
-ABBREVIATION_PATTERN = re.compile(r"(?<![\w&])(?:[A-Z]|Mr|Mrs|Ms|Dr|Inc|Corp|Co|Ltd|No|St|vs)\.$")
+ABBREVIATION_PATTERN = re.compile(
+    r"(?<![\w&'])(?:[A-Za-z]|Mr|Mrs|Ms|Dr|Inc|Corp|Co|Ltd|No|St|vs|etc)\.$"
+)
 DISCLAIMER_PATTERN = re.compile(
     r"forward.looking|safe harbor|differ materially|materially differ|risks and uncertainties"
-    r"|risk factors|securities and exchange|\bSEC\b|reconcil|undertake|obligation to|webcast"
-    r"|form (10|8)-[KQ]|being recorded|undue reliance|litigation reform|actual results"
-    r"|non.gaap (financial )?measures",
-    re.I,
+    r"|risk factors|securities and exchange|\bsec\b|reconcil|undertake|obligation to|webcast"
+    r"|form (10|8)-[kq]|being recorded|undue reliance|litigation reform|actual results"
+    r"|non.gaap (financial )?measures"
 )
 
 
@@ -27,11 +28,12 @@ def list_management_sentences(segments: list[TranscriptSegment]) -> list[Passage
         for segment_index in list_management_indexes(segments)
         for start, end in _find_sentence_spans(segments[segment_index].text)
     )
-    return [
-        sentence
-        for sentence in sentences
-        if not DISCLAIMER_PATTERN.search(sentence.get_text(segments))
-    ]
+    return [sentence for sentence in sentences if not _is_disclaimer(sentence.get_text(segments))]
+
+
+def _is_disclaimer(text: str) -> bool:
+    # A result can mention its reconciliation or filing, but a disclaimer states no amount.
+    return "$" not in text and bool(DISCLAIMER_PATTERN.search(text.lower()))
 
 
 def _find_sentence_spans(text: str) -> Iterator[tuple[int, int]]:

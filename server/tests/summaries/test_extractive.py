@@ -27,11 +27,18 @@ def test_headline_states_revenue_and_earnings():
 @pytest.mark.parametrize(
     ("sentence", "expected_section"),
     [
-        ("Gross margin in the U.S. Dollar zone was 58.2%.", SummarySection.FINANCIALS),
+        ("Gross margin under U.S. GAAP was 58.2%.", SummarySection.FINANCIALS),
         ("Operating margin was 21%, above our guidance.", SummarySection.FINANCIALS),
         ("We expect full-year revenue of $9.1 billion to $9.3 billion.", SummarySection.GUIDANCE),
         ("Data center sales grew 41%.", SummarySection.HIGHLIGHTS),
         ("We launched our new scheduling platform in March.", SummarySection.HIGHLIGHTS),
+        ("We see full-year EPS at $4.10 to $4.30.", SummarySection.GUIDANCE),
+        ("Revenue of $9.1 billion to $9.3 billion next year.", SummarySection.GUIDANCE),
+        ("We met our guidance with EBITDA of $310 million.", SummarySection.FINANCIALS),
+        ("Operating margin increased 2% to 21%.", SummarySection.FINANCIALS),
+        ("Marine generated operating income of $40 million.", SummarySection.HIGHLIGHTS),
+        ("The board declared a quarterly dividend of 32 cents.", SummarySection.HIGHLIGHTS),
+        ("Higher interest rates are weighing on demand.", SummarySection.RISKS),
         ("Component shortages are limiting our shipments.", SummarySection.RISKS),
     ],
 )
@@ -50,6 +57,9 @@ def test_sentence_goes_under_its_section(sentence, expected_section):
         "Turning to Aerospace. Sales were $82 million.",
         "Quarterly revenue of $2.24 billion was up 14%.",
         "Our previous guidance was for revenue of $8 billion.",
+        "Acquisitions contributed $0.04 to EPS.",
+        "For the full year, we did well. Free cash flow was $900 million.",
+        "Net income was $310 million, or $1.46 per share.",
     ],
 )
 def test_disclaimer_reassurance_fragment_or_repeat_is_left_out(text):
@@ -72,6 +82,94 @@ def test_filler_and_commentary_are_trimmed():
     [(_, text)] = summarize_after_headline(build_segment(sentence))
 
     assert text == "Free cash flow was $512 million."
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "We earned 45 cents a share.",
+        "Diluted EPS came in at $(0.12).",
+        "Net loss per share was $0.12.",
+        "Earnings were $1.10 excluding charges.",
+        "Core FFO was $1.02 per diluted share.",
+        "Our top line grew 8% to $1.2 billion.",
+        "Comparable restaurant sales decreased 1.1%.",
+        "Net sales for the 13 weeks ended May 2 were $410 million.",
+    ],
+)
+def test_key_result_is_the_headline_in_any_standard_wording(sentence):
+    segments = [build_segment(f"Free cash flow was $512 million. {sentence}")]
+
+    assert ExtractiveSummarizer().summarize(segments)[0].text == sentence
+
+
+def test_headline_prefers_the_company_to_a_segment():
+    segments = [build_segment("Cloud revenue was $900 million. Total revenue was $2 billion.")]
+
+    assert ExtractiveSummarizer().summarize(segments)[0].text == "Total revenue was $2 billion."
+
+
+def test_headline_prefers_the_quarter_to_the_year():
+    segments = [build_segment("Full-year EPS was $5.20. Fourth quarter EPS was $1.30.")]
+
+    assert ExtractiveSummarizer().summarize(segments)[0].text == "Fourth quarter EPS was $1.30."
+
+
+def test_company_named_in_the_greeting_is_not_a_segment():
+    greeting = build_segment("Welcome to the Halvern earnings call.", SpeakerRole.OPERATOR)
+    remarks = build_segment(f"{HEADLINE} Halvern generated operating income of $40 million.")
+
+    _, line = ExtractiveSummarizer().summarize([greeting, remarks])
+
+    assert line.section is SummarySection.FINANCIALS
+
+
+def test_unnamed_figure_after_a_segment_result_is_left_out():
+    segment = build_segment("Marine revenue was $300 million.\nOperating margin was 9%.")
+
+    assert [text for _, text in summarize_after_headline(segment)] == [
+        "Marine revenue was $300 million."
+    ]
+
+
+def test_key_figure_is_selected_before_lesser_ones():
+    padding = "across every store and warehouse that we own " * 4
+    lesser_results = " ".join(f"Total EBITDA {padding}was ${n} million." for n in range(10, 30))
+
+    lines = summarize_after_headline(build_segment(f"{lesser_results} GAAP EPS was $1.31."))
+
+    assert (SummarySection.FINANCIALS, "GAAP EPS was $1.31.") in lines
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_text"),
+    [
+        ("On slide 9, you'll see that we earned $1.31 per share.", "We earned $1.31 per share."),
+        ("GAAP EPS was $1.31, as you can see in the release.", "GAAP EPS was $1.31."),
+        ("GAAP EPS was $1.31 compared with $1.02 a year ago.", "GAAP EPS was $1.31."),
+        ("While inflation remains a headwind, we are confident.", "Inflation remains a headwind."),
+    ],
+)
+def test_sentence_is_trimmed_to_its_statement(sentence, expected_text):
+    [(_, text)] = summarize_after_headline(build_segment(sentence))
+
+    assert text == expected_text
+
+
+def test_trimming_keeps_a_result_in_a_later_clause():
+    sentence = "EBITDA was $500 million, driven by pricing, and GAAP EPS was $1.31."
+
+    assert summarize_after_headline(build_segment(sentence)) == [
+        (SummarySection.FINANCIALS, sentence)
+    ]
+
+
+def test_result_that_mentions_a_reconciliation_is_not_a_disclaimer():
+    sentence = "Core EPS, which is reconciled in our release, was $1.52."
+
+    assert summarize_after_headline(build_segment(sentence)) == [
+        (SummarySection.FINANCIALS, sentence)
+    ]
 
 
 def test_guidance_equal_to_the_result_is_not_a_repeat():

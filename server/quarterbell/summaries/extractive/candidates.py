@@ -1,164 +1,172 @@
-"""Turns management's sentences into classified, scored candidates for summary lines."""
+"""Turns management's sentences into trimmed, classified candidates for summary lines."""
 
 import re
 from dataclasses import dataclass
 from functools import cached_property
 
-from quarterbell.summaries.extractive import vocabulary
-from quarterbell.summaries.extractive.trimming import find_statement_span
-from quarterbell.summaries.grounding import Figure, extract_figures
+from quarterbell.summaries.extractive import scope, vocabulary
+from quarterbell.summaries.extractive.facts import Fact, Unit, list_facts
+from quarterbell.summaries.extractive.trimming import (
+    find_conceded_span,
+    find_statement_end,
+    find_statement_start,
+    is_sentence,
+)
 from quarterbell.summaries.schemas import SummarySection
 from quarterbell.summaries.sentences import list_management_sentences
 from quarterbell.summaries.summarizer import Passage
 from quarterbell.transcripts.schemas import CallSection, TranscriptSegment
 
-MIN_WORD_COUNT = 4
 MAX_WORD_COUNT = 60
-HIGHLIGHT_METRICS = {
-    "segment_revenue",
-    "orders",
-    "operations",
-    "savings",
-    "dividend",
-    "repurchases",
-}
-YEAR_PATTERN = re.compile(r"\b(19|20)\d\d\b")
+MAX_SENTENCE_LENGTH = 800
+GREETING_LENGTH = 250
+# A sentence that states one of these metrics is a result even if it names a risk.
+KEY_METRICS = {"earnings_per_share", "revenue", "comparable_sales", "net_interest_income"}
+HIGHLIGHT_METRICS = {"orders", "backlog", "operations", "savings", "dividend", "repurchases"}
 TRANSCRIBER_NOTE_PATTERN = re.compile(r" ?\[[^\]]*\]")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Candidate:
     section: SummarySection
     text: str
     passage: Passage
-    metrics: frozenset[str]
-    figures: frozenset[Figure]
+    facts: list[Fact]
     is_prepared: bool
+    is_segment: bool
+    is_longer_period: bool
 
     @cached_property
     def word_count(self) -> int:
         return len(self.text.split())
 
     @cached_property
-    def topics(self) -> set[tuple[SummarySection, str, bool]]:
-        """The section's metrics. Adjusted and reported earnings per share are separate topics."""
-        is_adjusted = bool(vocabulary.ADJUSTED_BASIS.search(self.text))
-        return {
-            (self.section, metric, is_adjusted and metric == "earnings_per_share")
-            for metric in self.metrics
-        }
+    def content_words(self) -> set[str]:
+        return set(re.findall(r"[a-z]{4,}", self.text.lower()))
 
 
 def list_candidates(segments: list[TranscriptSegment]) -> list[Candidate]:
-    candidates = (
-        _build_candidate(segments, sentence) for sentence in list_management_sentences(segments)
-    )
-    return [candidate for candidate in candidates if candidate]
+    # The greeting names the company, whose name must not pass for that of a business unit.
+    greeting = segments[0].text[:GREETING_LENGTH] if segments else ""
+    candidates: list[Candidate] = []
+    for sentence in list_management_sentences(segments):
+        text = sentence.get_text(segments)
+        if len(text) > MAX_SENTENCE_LENGTH or not vocabulary.NEWSWORTHY.search(text.lower()):
+            continue
+        candidate = _build_candidate(segments[sentence.segment_index], sentence, greeting)
+        if candidate and not (candidates and _continues_segment(candidate, candidates[-1])):
+            candidates.append(candidate)
+    return candidates
 
 
-def _build_candidate(segments: list[TranscriptSegment], sentence: Passage) -> Candidate | None:
-    sentence_text = sentence.get_text(segments)
-    if len(sentence_text.split()) > 2 * MAX_WORD_COUNT:
+def _build_candidate(
+    segment: TranscriptSegment, sentence: Passage, greeting: str
+) -> Candidate | None:
+    sentence_text = segment.text[sentence.start : sentence.end].rstrip(".!")
+    offset = find_statement_start(sentence_text)
+    statement = sentence_text[offset:]
+    facts = list_facts(statement)
+    risk_span = _find_risk_span(statement, facts)
+    start, end = risk_span or (0, find_statement_end(statement, [fact.end for fact in facts]))
+    statement = statement[start:end]
+    facts = [fact for fact in facts if start < fact.end <= end]
+    section = SummarySection.RISKS if risk_span else _classify_statement(statement, facts)
+    text = TRANSCRIBER_NOTE_PATTERN.sub("", statement)
+    if section is None or not _is_self_contained(text, facts):
         return None
-    is_risk = _is_risk(sentence_text)
-    if not (is_risk or vocabulary.NEWSWORTHY.search(sentence_text)):
+
+    start += sentence.start + offset
+    context = segment.text[:start].rpartition("\n")[2]
+    is_segment = scope.names_segment(statement, facts, greeting)
+    if not is_segment and scope.implies_segment(text, facts, context):
         return None
-    start, end = find_statement_span(sentence_text, keep_explanation=is_risk)
-    text = TRANSCRIBER_NOTE_PATTERN.sub("", sentence_text[start:end])
-    if not _is_self_contained(text):
+    if section is SummarySection.FINANCIALS and scope.implies_longer_period(text, context):
         return None
-    metrics = _find_metrics(text)
-    if metrics and _is_unattributed_segment_figure(segments, sentence, text):
-        return None
-    section = SummarySection.RISKS if is_risk else _classify_statement(text, metrics)
-    if section is None:
-        return None
+    if section is SummarySection.FINANCIALS and is_segment:
+        section = SummarySection.HIGHLIGHTS
     return Candidate(
         section=section,
         text=_format_sentence(text),
-        passage=Passage(sentence.segment_index, sentence.start + start, sentence.start + end),
-        metrics=metrics,
-        figures=frozenset(extract_figures(YEAR_PATTERN.sub("", text))),
-        is_prepared=segments[sentence.segment_index].section is CallSection.PREPARED_REMARKS,
+        passage=Passage(sentence.segment_index, start, start + len(statement)),
+        facts=facts,
+        is_prepared=segment.section is CallSection.PREPARED_REMARKS,
+        is_segment=is_segment,
+        is_longer_period=scope.names_longer_period(text),
     )
 
 
-def _is_self_contained(text: str) -> bool:
-    # A stated range of earnings per share is clear whatever it refers back to.
-    is_earnings_range = bool(vocabulary.EARNINGS_GUIDANCE_RANGE.search(text))
-    return (
-        MIN_WORD_COUNT <= len(text.split()) <= MAX_WORD_COUNT
-        and bool(vocabulary.FINITE_VERB.search(text))
-        and not vocabulary.CALL_PROCEDURE.search(text)
-        and (is_earnings_range or not vocabulary.CONTEXT_DEPENDENCE.search(text))
-    )
+def _find_risk_span(statement: str, facts: list[Fact]) -> tuple[int, int] | None:
+    """Return the offsets of the part of `statement` that states a risk without a reassurance."""
+    if any(fact.metric in KEY_METRICS or fact.is_range for fact in facts):
+        return None
+    for start, end in ((0, len(statement)), find_conceded_span(statement)):
+        clause = statement[start:end]
+        if (
+            vocabulary.RISK_CAUSE.search(clause)
+            and vocabulary.RISK_EFFECT.search(clause)
+            and not vocabulary.REASSURANCE.search(clause)
+        ):
+            return start, end
+    return None
 
 
-def _is_unattributed_segment_figure(
-    segments: list[TranscriptSegment], sentence: Passage, text: str
-) -> bool:
-    """Return whether `text` would pass for a company total although a segment is under review."""
-    preceding_text = segments[sentence.segment_index].text[: sentence.start]
-    paragraph_opening = preceding_text.rpartition("\n")[2]
-    return bool(
-        vocabulary.SEGMENT_INTRODUCTION.search(paragraph_opening)
-        and not vocabulary.EXPLICIT_SUBJECT.search(text)
-    )
-
-
-def _is_risk(text: str) -> bool:
-    return bool(
-        vocabulary.RISK_CAUSE.search(text)
-        and vocabulary.RISK_EFFECT.search(text)
-        and not vocabulary.REASSURANCE.search(text)
-        and not vocabulary.PER_SHARE_AMOUNT.search(text)
-        and not vocabulary.RANGE.search(text)
-    )
-
-
-def _find_metrics(text: str) -> frozenset[str]:
-    if not vocabulary.QUANTITY.search(text):
-        return frozenset()
-    metrics = {name for name, pattern in vocabulary.METRIC_PATTERNS.items() if pattern.search(text)}
-    if vocabulary.PER_SHARE_AMOUNT.search(text):
-        if "dividend" not in metrics and _is_outlook(text) and vocabulary.RANGE.search(text):
-            metrics.add("earnings_per_share")
-    else:
-        metrics.discard("earnings_per_share")
-    if _has_partial_scope(text):
-        metrics.discard("revenue")
-    if "revenue" in metrics:
-        metrics.discard("segment_revenue")
-    return frozenset(metrics)
-
-
-def _classify_statement(text: str, metrics: frozenset[str]) -> SummarySection | None:
-    if _is_outlook(text):
-        is_specific = vocabulary.QUANTITY.search(text) or vocabulary.GUIDANCE_STATEMENT.search(text)
-        return SummarySection.GUIDANCE if is_specific else None
-    is_company_result = metrics - HIGHLIGHT_METRICS and not _has_partial_scope(text)
-    if is_company_result or "earnings_per_share" in metrics:
-        return SummarySection.FINANCIALS
-    if metrics or vocabulary.BUSINESS_EVENT.search(text):
-        return SummarySection.HIGHLIGHTS
-    is_reported_amount = "$" in text and vocabulary.PAST_TENSE.search(text)
-    return SummarySection.FINANCIALS if is_reported_amount else None
-
-
-def _has_partial_scope(text: str) -> bool:
-    subject = vocabulary.QUANTITY.split(text, maxsplit=1)[0]
-    return bool(
-        vocabulary.PARTIAL_SCOPE.search(subject) or vocabulary.NAMED_UNIT_SUBJECT.search(subject)
-    )
+def _classify_statement(text: str, facts: list[Fact]) -> SummarySection | None:
+    if not facts:
+        is_forecast = vocabulary.FORECAST.search(text)
+        if vocabulary.GUIDANCE_STATEMENT.search(text) or (is_forecast and "$" in text):
+            return SummarySection.GUIDANCE
+        is_event = vocabulary.BUSINESS_EVENT.search(text) and not is_forecast
+        return SummarySection.HIGHLIGHTS if is_event else None
+    if _is_outlook(text[: facts[0].end]) or _is_guidance_range(text, facts):
+        return SummarySection.GUIDANCE
+    is_highlight = facts[0].metric in HIGHLIGHT_METRICS
+    return SummarySection.HIGHLIGHTS if is_highlight else SummarySection.FINANCIALS
 
 
 def _is_outlook(text: str) -> bool:
-    if vocabulary.PAST_TENSE.search(text):
-        # A result that is compared with guidance is not itself guidance.
-        return bool(
-            vocabulary.FORWARD_VERB.search(text) or vocabulary.GUIDANCE_STATEMENT.search(text)
-        )
-    return bool(vocabulary.OUTLOOK.search(text))
+    # A result that is compared with guidance is not itself guidance.
+    return bool(
+        vocabulary.FORECAST.search(text)
+        or vocabulary.GUIDANCE_STATEMENT.search(text)
+        or (vocabulary.OUTLOOK.search(text) and not vocabulary.PAST_TENSE.search(text))
+    )
+
+
+def _is_guidance_range(text: str, facts: list[Fact]) -> bool:
+    units = {fact.unit for fact in facts if fact.is_range}
+    if units == {Unit.RATE}:
+        # Two rates can also be a change and its result, as in "rose 2% to 64%".
+        return _is_outlook(text)
+    return bool(units) and "respectively" not in text and not vocabulary.PAST_TENSE.search(text)
+
+
+def _is_self_contained(text: str, facts: list[Fact]) -> bool:
+    if len(text.split()) > MAX_WORD_COUNT or vocabulary.OFF_TOPIC.search(text):
+        return False
+    # Listed results and guidance often lack a verb, as in "Adjusted EPS of $1.10 to $1.20".
+    is_list_item = bool(facts) and (
+        facts[0].metric == "earnings_per_share"
+        or (facts[0].metric == "revenue" and facts[0].is_range)
+    )
+    # An amount per share is clear whatever the sentence refers back to.
+    is_per_share = any(fact.unit is Unit.PER_SHARE for fact in facts)
+    return (is_list_item or is_sentence(text)) and (
+        is_per_share or not vocabulary.CONTEXT_DEPENDENCE.search(text)
+    )
+
+
+def _continues_segment(candidate: Candidate, previous: Candidate) -> bool:
+    """Return whether `candidate` gives a further figure of the segment in `previous`."""
+    return (
+        previous.is_segment
+        and not candidate.is_segment
+        and candidate.passage.segment_index == previous.passage.segment_index
+        and (candidate.section is SummarySection.GUIDANCE)
+        == (previous.section is SummarySection.GUIDANCE)
+        and bool(candidate.facts)
+        and all(fact.metric in scope.SEGMENT_METRICS for fact in candidate.facts)
+        and not scope.COMPANY_SCOPE.search(candidate.text)
+    )
 
 
 def _format_sentence(text: str) -> str:

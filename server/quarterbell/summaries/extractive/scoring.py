@@ -1,88 +1,121 @@
 """Estimates how much a candidate line tells an investor."""
 
 from collections import defaultdict
+from typing import NamedTuple
 
 from quarterbell.summaries.extractive import vocabulary
-from quarterbell.summaries.extractive.candidates import Candidate
+from quarterbell.summaries.extractive.candidates import HIGHLIGHT_METRICS, Candidate
+from quarterbell.summaries.extractive.facts import Fact, Unit
+from quarterbell.summaries.grounding import Figure
 from quarterbell.summaries.schemas import SummarySection
 
-# Speakers give company totals first, then segments, so later mentions of a metric matter less.
-MENTION_DECAY = {"earnings_per_share": 0.1, "revenue": 0.2}
-DEFAULT_MENTION_DECAY = 0.3
-# The score of a line that reports no metric.
-OTHER_RESULT_SCORE = 0.6
-BASE_SCORE = 0.4
-KEYWORD_SCORE = 0.4
-FIGURE_SCORE = 0.7
+METRIC_WEIGHTS = {
+    "earnings_per_share": 20.0,
+    "revenue": 14.0,
+    "comparable_sales": 10.0,
+    "net_interest_income": 10.0,
+    "dividend": 6.0,
+    "backlog": 6.0,
+    "orders": 5.0,
+    "organic_growth": 5.0,
+    "repurchases": 4.0,
+    "savings": 4.0,
+    "book_value": 4.0,
+    "profit": 3.5,
+    "operations": 3.5,
+    "capital_spending": 2.5,
+    "cash_flow": 2.5,
+    "margin": 2.5,
+    "balance_sheet": 1.2,
+    "expenses": 0.8,
+}
+RATE_FACTOR = 0.7
+RANGE_FACTOR = 2.0
+SEGMENT_FACTOR = 0.25
+LONGER_PERIOD_FACTOR = 0.3
+ANSWER_FACTOR = 0.25
+# A line whose first fact ends after this many characters mentions it in passing.
+MAX_OPENING_LENGTH = 110
+PASSING_MENTION_FACTOR = 0.4
+# Speakers give the main results first, so each later value of a topic matters less.
+MENTION_DECAY = 0.4
 
-SECONDARY_METRIC_FACTOR = 0.5
-OPENING_WORD_COUNT = 12
-PASSING_MENTION_FACTOR = 0.6
-FIGURE_BONUS = 0.4
-MAX_COUNTED_FIGURES = 4
-ANSWER_FACTOR = 0.3
-ATTRIBUTION_FACTOR = 0.4
-PARTIAL_SCOPE_FACTOR = 0.6
-OTHER_PERIOD_FACTOR = 0.5
-COMPANY_SCOPE_FACTOR = 1.2
-DOLLAR_AMOUNT_FACTOR = 1.6
-GUIDANCE_RANGE_FACTOR = 1.5
+KEYWORD_SCORE = 1.3
+MAX_KEYWORD_COUNT = 3
 
 
-def score_candidates(candidates: list[Candidate]) -> dict[Candidate, float]:
-    """Score `candidates`, which must be in spoken order."""
-    mention_counts: dict[tuple[SummarySection, str], float] = defaultdict(float)
-    scores = {}
+class Topic(NamedTuple):
+    """What a fact measures."""
+
+    is_guidance: bool
+    metric: str
+    unit: Unit
+    is_adjusted: bool
+    is_segment: bool
+    is_longer_period: bool
+
+
+class ScoredFact(NamedTuple):
+    topic: Topic
+    figures: frozenset[Figure]
+    is_first_value: bool
+    score: float
+
+
+def score_facts(candidates: list[Candidate]) -> dict[Candidate, list[ScoredFact]]:
+    """Score the facts of `candidates`, which must be in spoken order."""
+    mentions: dict[Topic, list[frozenset[Figure]]] = defaultdict(list)
+    scored_facts: dict[Candidate, list[ScoredFact]] = {candidate: [] for candidate in candidates}
     for candidate in candidates:
-        metric_scores = []
-        for metric in candidate.metrics:
-            decay = MENTION_DECAY.get(metric, DEFAULT_MENTION_DECAY)
-            mention_count = mention_counts[candidate.section, metric]
-            prominence = _get_prominence(candidate, metric)
-            weight = vocabulary.METRIC_WEIGHTS[metric] * prominence
-            metric_scores.append(weight / (1 + decay * mention_count))
-            mention_counts[candidate.section, metric] += prominence
-        primary_score, *secondary_scores = sorted(metric_scores, reverse=True) or [0.0]
-        score = primary_score + SECONDARY_METRIC_FACTOR * sum(secondary_scores)
-        scores[candidate] = max(score, _score_wording(candidate)) * _get_context_factor(candidate)
-    return scores
+        for fact in candidate.facts:
+            topic = _get_topic(candidate, fact)
+            if fact.figures not in mentions[topic]:
+                mentions[topic].append(fact.figures)
+            rank = mentions[topic].index(fact.figures)
+            score = _get_weight(candidate, fact) / (1 + MENTION_DECAY * rank)
+            # Until a total is given, the first part that is named may be most of the company.
+            is_main_part = rank == 0 and topic._replace(is_segment=False) not in mentions
+            if topic.is_segment and fact.metric not in HIGHLIGHT_METRICS and not is_main_part:
+                score *= SEGMENT_FACTOR
+            scored_facts[candidate].append(ScoredFact(topic, fact.figures, rank == 0, score))
+    return scored_facts
 
 
-def _get_prominence(candidate: Candidate, metric: str) -> float:
-    """Return 1 when the line opens with `metric`, and less when it mentions it in passing."""
-    is_subject = vocabulary.METRIC_PATTERNS[metric].search(_get_opening(candidate))
-    return 1.0 if is_subject or metric == "earnings_per_share" else PASSING_MENTION_FACTOR
+def score_wording(candidate: Candidate) -> float:
+    """Score the event, risk or forecast that `candidate` states apart from its facts."""
+    if candidate.section is SummarySection.RISKS:
+        patterns = [vocabulary.RISK_CAUSE, vocabulary.RISK_EFFECT, vocabulary.FORECAST]
+        keyword_count = sum(len(pattern.findall(candidate.text)) for pattern in patterns)
+    elif candidate.section is SummarySection.HIGHLIGHTS:
+        keyword_count = len(vocabulary.BUSINESS_EVENT.findall(candidate.text))
+    else:
+        keyword_count = 0 if candidate.facts else 1
+    if keyword_count and vocabulary.QUANTITY.search(candidate.text):
+        keyword_count += 1
+    score = KEYWORD_SCORE * min(keyword_count, MAX_KEYWORD_COUNT)
+    return score if candidate.is_prepared else score * ANSWER_FACTOR
 
 
-def _get_opening(candidate: Candidate) -> str:
-    return " ".join(candidate.text.split()[:OPENING_WORD_COUNT])
+def _get_topic(candidate: Candidate, fact: Fact) -> Topic:
+    return Topic(
+        is_guidance=candidate.section is SummarySection.GUIDANCE,
+        metric=fact.metric,
+        unit=fact.unit,
+        is_adjusted=fact.is_adjusted,
+        is_segment=candidate.is_segment,
+        is_longer_period=candidate.is_longer_period,
+    )
 
 
-def _score_wording(candidate: Candidate) -> float:
-    if candidate.section is SummarySection.FINANCIALS:
-        return OTHER_RESULT_SCORE
-    is_risk = candidate.section is SummarySection.RISKS
-    pattern = vocabulary.RISK_CAUSE if is_risk else vocabulary.BUSINESS_EVENT
-    keyword_count = min(len(pattern.findall(candidate.text)), 2)
-    return BASE_SCORE + KEYWORD_SCORE * keyword_count + FIGURE_SCORE * bool(candidate.figures)
-
-
-def _get_context_factor(candidate: Candidate) -> float:
-    text = candidate.text
-    is_risk = candidate.section is SummarySection.RISKS
-    factor = 1.0 if candidate.is_prepared else ANSWER_FACTOR
-    factor *= 1 + FIGURE_BONUS * min(len(candidate.figures), MAX_COUNTED_FIGURES)
-    opening = _get_opening(candidate)
-    if vocabulary.ATTRIBUTION.search(opening) and not is_risk:
-        factor *= ATTRIBUTION_FACTOR
-    if vocabulary.PARTIAL_SCOPE.search(opening):
-        factor *= PARTIAL_SCOPE_FACTOR
-    if vocabulary.OTHER_PERIOD.search(text):
-        factor *= OTHER_PERIOD_FACTOR
-    if vocabulary.COMPANY_SCOPE.search(text):
-        factor *= COMPANY_SCOPE_FACTOR
-    if "$" in text:
-        factor *= DOLLAR_AMOUNT_FACTOR
-    if candidate.section is SummarySection.GUIDANCE and vocabulary.RANGE.search(text):
-        factor *= GUIDANCE_RANGE_FACTOR
-    return factor
+def _get_weight(candidate: Candidate, fact: Fact) -> float:
+    weight = METRIC_WEIGHTS[fact.metric]
+    if fact.unit is Unit.RATE:
+        weight *= RATE_FACTOR
+    if candidate.section is SummarySection.GUIDANCE:
+        weight *= RANGE_FACTOR if fact.is_range else 1.0
+    elif candidate.is_longer_period:
+        weight *= LONGER_PERIOD_FACTOR
+    is_prominent = fact.unit is Unit.PER_SHARE or fact.is_range
+    if not is_prominent and candidate.facts[0].end > MAX_OPENING_LENGTH:
+        weight *= PASSING_MENTION_FACTOR
+    return weight if candidate.is_prepared else weight * ANSWER_FACTOR

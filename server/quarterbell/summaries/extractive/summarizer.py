@@ -1,10 +1,10 @@
 """The summarizer that quotes management's most informative sentences within a word budget."""
 
-import re
-
 from quarterbell.summaries.extractive.candidates import Candidate, list_candidates
-from quarterbell.summaries.extractive.scoring import score_candidates
-from quarterbell.summaries.extractive.vocabulary import EXPLICIT_SUBJECT, PER_SHARE_AMOUNT
+from quarterbell.summaries.extractive.facts import Unit
+from quarterbell.summaries.extractive.headline import select_headline
+from quarterbell.summaries.extractive.scope import COMPANY_SCOPE
+from quarterbell.summaries.extractive.scoring import ScoredFact, score_facts, score_wording
 from quarterbell.summaries.schemas import SummaryAuthorship, SummarySection
 from quarterbell.summaries.summarizer import SummarizerError, SummaryLine
 from quarterbell.transcripts.schemas import TranscriptSegment
@@ -13,23 +13,16 @@ WORD_BUDGET = 300
 MAX_LINE_COUNTS = {
     SummarySection.FINANCIALS: 8,
     SummarySection.GUIDANCE: 7,
-    SummarySection.HIGHLIGHTS: 5,
+    SummarySection.HIGHLIGHTS: 6,
     SummarySection.RISKS: 2,
 }
-# A section's first line is its best one. A further line must reach this score.
-MIN_FURTHER_LINE_SCORES = {
-    SummarySection.FINANCIALS: 2.5,
-    SummarySection.GUIDANCE: 2.5,
-    SummarySection.HIGHLIGHTS: 1.8,
-    SummarySection.RISKS: 1.1,
-}
 # Added to each line's word count, so that very short lines do not win on length alone.
-LINE_COST = 10
-REPEATED_TOPIC_FACTOR = 0.6
-MIN_NEW_FIGURE_SHARE = 0.4
-MAX_WORD_OVERLAP = 0.6
-MAX_HEADLINE_WORD_COUNT = 32
-HEADLINE_METRICS = {"revenue", "earnings_per_share"}
+LINE_COST = 15
+MIN_FIRST_LINE_SCORE = 0.7
+MIN_FURTHER_LINE_SCORE = 1.2
+# Negative, so that a line without a repeated figure wins over one with it.
+REPEATED_FACT_FACTOR = -0.15
+MAX_WORD_OVERLAP = 0.5
 
 
 class ExtractiveSummarizer:
@@ -37,12 +30,11 @@ class ExtractiveSummarizer:
     authorship = SummaryAuthorship.QUOTED
 
     def summarize(self, segments: list[TranscriptSegment]) -> list[SummaryLine]:
-        scores = score_candidates(list_candidates(segments))
-        if not scores:
+        facts = score_facts(list_candidates(segments))
+        if not facts:
             raise SummarizerError("The transcript has no quotable statement by management")
-        selection = _select_candidates(scores)
-        headline = _select_headline(selection, scores)
-        selection.remove(headline)
+        headline = select_headline(facts)
+        selection = _select_candidates(facts, headline)
         return [
             SummaryLine(SummarySection.HEADLINE, headline.text, headline.passage),
             *(
@@ -52,84 +44,73 @@ class ExtractiveSummarizer:
         ]
 
 
-def _select_candidates(scores: dict[Candidate, float]) -> list[Candidate]:
-    """Select the best line of each section, then the best remaining lines that fit."""
-    selection: list[Candidate] = []
+def _select_candidates(
+    facts: dict[Candidate, list[ScoredFact]], headline: Candidate
+) -> list[Candidate]:
+    """Select the best line of each section, then the lines that add the most per word."""
+    wording_scores = {line: score_wording(line) for line in facts}
+    selection = [headline]
+    remaining = [line for line in facts if line is not headline]
+    while True:
+        covered = [fact for line in selection for fact in facts[line]]
+        filled_sections = {line.section for line in selection}
+        values = {}
+        for line in remaining:
+            score = _score_new_facts(facts[line], covered) + wording_scores[line]
+            is_first = line.section not in filled_sections
+            if (
+                score >= (MIN_FIRST_LINE_SCORE if is_first else MIN_FURTHER_LINE_SCORE)
+                and _has_room(line, selection)
+                and not _repeats_facts(line, facts[line], covered)
+                and not _repeats_wording(line, selection[-1])
+            ):
+                values[line] = (is_first, score / (line.word_count + LINE_COST))
+        if not values:
+            return selection[1:]
+        selection.append(max(values, key=values.__getitem__))
+        # A rejected line stays rejected, so wording is compared only with the newest line.
+        remaining = [line for line in values if line is not selection[-1]]
 
-    def get_value_per_word(candidate: Candidate) -> float:
-        value = scores[candidate] * _get_novelty(candidate, selection)
-        return value / (candidate.word_count + LINE_COST)
 
-    remaining = list(scores)
-    while remaining := [line for line in remaining if _can_add(line, scores[line], selection)]:
-        filled_sections = {candidate.section for candidate in selection}
-        first_lines = [line for line in remaining if line.section not in filled_sections]
-        selection.append(max(first_lines or remaining, key=get_value_per_word))
-    return selection
-
-
-def _can_add(candidate: Candidate, score: float, selection: list[Candidate]) -> bool:
-    line_count = sum(line.section is candidate.section for line in selection)
-    return (
-        line_count < MAX_LINE_COUNTS[candidate.section]
-        and candidate.word_count + sum(line.word_count for line in selection) <= WORD_BUDGET
-        and (line_count == 0 or score >= MIN_FURTHER_LINE_SCORES[candidate.section])
-        and not _is_repetition(candidate, selection)
+def _score_new_facts(facts: list[ScoredFact], covered: list[ScoredFact]) -> float:
+    return sum(
+        fact.score * (REPEATED_FACT_FACTOR if _is_covered(fact, covered) else 1) for fact in facts
     )
 
 
-def _is_repetition(candidate: Candidate, selection: list[Candidate]) -> bool:
-    if "earnings_per_share" in candidate.metrics:
-        selected_text = " ".join(
-            line.text for line in selection if line.section is candidate.section
-        )
-        return all(amount in selected_text for amount in PER_SHARE_AMOUNT.findall(candidate.text))
-    if _is_second_unattributed_rate(candidate, selection):
-        return True
-    if candidate.figures:
-        return _get_new_figure_share(candidate, selection) < MIN_NEW_FIGURE_SHARE
-    words = _extract_content_words(candidate.text)
+def _is_covered(fact: ScoredFact, covered: list[ScoredFact]) -> bool:
     return any(
-        len(words & _extract_content_words(line.text)) >= MAX_WORD_OVERLAP * len(words)
-        for line in selection
+        fact.figures == other.figures and fact.topic.is_guidance == other.topic.is_guidance
+        for other in covered
     )
 
 
-def _is_second_unattributed_rate(candidate: Candidate, selection: list[Candidate]) -> bool:
-    """A further growth rate of a selected metric is usually that of an unnamed segment."""
+def _has_room(candidate: Candidate, selection: list[Candidate]) -> bool:
+    line_count = sum(line.section is candidate.section for line in selection)
+    word_count = candidate.word_count + sum(line.word_count for line in selection)
+    return line_count < MAX_LINE_COUNTS[candidate.section] and word_count <= WORD_BUDGET
+
+
+def _repeats_facts(
+    candidate: Candidate, facts: list[ScoredFact], covered: list[ScoredFact]
+) -> bool:
+    """Return whether `facts` repeat a figure and add no key one, or repeat a result's topic."""
+    new_topics = [fact.topic for fact in facts if not _is_covered(fact, covered)]
+    if len(new_topics) < len(facts):
+        return not any(
+            topic.unit is Unit.PER_SHARE or topic.metric == "revenue" for topic in new_topics
+        )
+    # A second result is a rounding of the first, or that of a segment that was named earlier.
     return (
         candidate.section is SummarySection.FINANCIALS
-        and "$" not in candidate.text
-        and not EXPLICIT_SUBJECT.search(candidate.text)
-        and any(candidate.topics and candidate.topics <= line.topics for line in selection)
+        and not any(fact.is_first_value or fact.topic.unit is Unit.PER_SHARE for fact in facts)
+        and facts[0].topic in {fact.topic for fact in covered}
+        and not COMPANY_SCOPE.search(candidate.text)
     )
 
 
-def _extract_content_words(text: str) -> set[str]:
-    return set(re.findall(r"[a-z]{4,}", text.lower()))
-
-
-def _get_new_figure_share(candidate: Candidate, selection: list[Candidate]) -> float:
-    if not candidate.figures:
-        return 1.0
-    new_figures = candidate.figures.difference(*(line.figures for line in selection))
-    return len(new_figures) / len(candidate.figures)
-
-
-def _get_novelty(candidate: Candidate, selection: list[Candidate]) -> float:
-    selected_topics = [topic for line in selection for topic in line.topics]
-    repeat_count = min(map(selected_topics.count, candidate.topics), default=0)
-    return _get_new_figure_share(candidate, selection) * REPEATED_TOPIC_FACTOR**repeat_count
-
-
-def _select_headline(selection: list[Candidate], scores: dict[Candidate, float]) -> Candidate:
-    return max(
-        selection,
-        key=lambda candidate: (
-            candidate.section is SummarySection.FINANCIALS,
-            candidate.word_count <= MAX_HEADLINE_WORD_COUNT,
-            len(candidate.metrics & HEADLINE_METRICS),
-            " also " not in candidate.text,
-            scores[candidate] / (candidate.word_count + LINE_COST),
-        ),
-    )
+def _repeats_wording(candidate: Candidate, other: Candidate) -> bool:
+    if candidate.facts:
+        return False
+    words, other_words = candidate.content_words, other.content_words
+    return len(words & other_words) > MAX_WORD_OVERLAP * min(len(words), len(other_words))

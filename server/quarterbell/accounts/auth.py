@@ -8,7 +8,7 @@ from typing import Annotated
 from uuid import UUID
 
 import jwt
-from fastapi import Depends
+from fastapi import Depends, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
@@ -107,8 +107,10 @@ SessionIdDependency = Annotated[UUID, Depends(_require_session_id)]
 
 
 def _get_optional_caller(
-    runtime: RuntimeDependency, credentials: BearerDependency
+    runtime: RuntimeDependency, credentials: BearerDependency, response: Response
 ) -> Caller | None:
+    # The phone's HTTP cache would otherwise keep the reply on disk after a sign-out.
+    response.headers["Cache-Control"] = "no-store"
     return authenticate_token(runtime, credentials.credentials) if credentials else None
 
 

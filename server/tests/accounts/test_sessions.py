@@ -97,3 +97,9 @@ def test_deletion_removes_the_data_of_that_user_only(client, runtime):
             == count_rows(runtime, model, model.user_id == ben.user_id)
             == 1
         )
+
+
+def test_per_user_reply_is_not_stored_by_http_caches(client, runtime):
+    response = client.get("/favorites", headers=create_user(runtime).headers)
+
+    assert response.headers["cache-control"] == "no-store"

@@ -1,13 +1,22 @@
-import {execSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {defineConfig} from '@playwright/test';
 import {getLoopbackUrl} from './dev/ports';
 import {TEST_PORTS} from './e2e/support/stack';
 
-const CHROMIUM_PATH =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser')
-    .toString()
-    .trim();
+function findChromium(): string {
+  const {stdout} = spawnSync(
+    'command -v chromium || command -v chromium-browser',
+    {shell: true, encoding: 'utf8'},
+  );
+  if (stdout === '') {
+    throw new Error(
+      'Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.',
+    );
+  }
+  return stdout.trim();
+}
+
+const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? findChromium();
 const PREVIEW_URL = getLoopbackUrl(TEST_PORTS.preview);
 
 const SCREENSHOT_VARIANTS = [

@@ -33,6 +33,8 @@ export function buildServerEnvironment({
     SIGN_IN_CODES_PER_CLIENT_PER_HOUR: '10000',
     DEV_CLOCK_OFFSET_SECONDS: String(clockOffsetSeconds),
     LOG_LEVEL: 'WARNING',
+    // Without cached bytecode, each Python process takes seconds longer to start.
+    PYTHONDONTWRITEBYTECODE: '',
     PYTHONUNBUFFERED: '1',
   };
 }

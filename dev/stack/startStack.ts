@@ -53,9 +53,9 @@ export async function startStack(
   );
   await waitForResponse(getLoopbackUrl(ports.provider));
   await processes.runPython('seed', 'dev.server.seed calendar');
+  await Promise.all([bundling, waitForResponse(getLoopbackUrl(ports.api))]);
   processes.runPython(
     'worker',
     'celery --quiet --app dev.server.worker worker --pool threads --concurrency 4',
   );
-  await Promise.all([bundling, waitForResponse(getLoopbackUrl(ports.api))]);
 }

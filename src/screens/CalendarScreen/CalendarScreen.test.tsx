@@ -83,6 +83,17 @@ describe('upcoming', () => {
     ).toBeVisible();
   });
 
+  test('the end of a day leads to the next day with reports', async () => {
+    await launchWithReports([
+      buildReport(),
+      buildReport({symbol: 'NEXT', date: '2027-02-03'}),
+    ]);
+
+    await tap('Next: Wed, Feb 3, 1 report');
+
+    expect(listRowSymbols()).toEqual(['NEXT']);
+  });
+
   test('an empty day leads to the next day with reports', async () => {
     await launchWithReports([
       buildReport(),

@@ -12,6 +12,7 @@ import {useOpenCompany} from '@hooks/useOpenCompany';
 import {BeatRateCard} from './partials/BeatRateCard';
 import {CalendarFilters} from './partials/CalendarFilters';
 import {CalendarHeader} from './partials/CalendarHeader';
+import {NextDayLink} from './partials/NextDayLink';
 import {NoReports} from './partials/NoReports';
 import {WeekCard} from './partials/WeekCard';
 import {useCalendarScreen, type CalendarState} from './useCalendarScreen';
@@ -44,9 +45,13 @@ function getUpcomingContent({
   choice,
   setChosenDate,
 }: CalendarState): ListContent {
+  const hasRows = upcoming.sections.some(({items}) => items.length > 0);
   return {
     query: upcoming.query,
     sections: upcoming.sections,
+    footer: hasRows && upcoming.nextReportDay && (
+      <NextDayLink day={upcoming.nextReportDay} onSelect={setChosenDate} />
+    ),
     resetKey: `${upcoming.date} ${choice}`,
     hero: (
       <WeekCard

@@ -72,19 +72,19 @@ export function listStripDays(
 }
 
 /** The first day on or after `startDate` that has reports. */
-export function findReportDate(
+export function findReportDay(
   weeks: ScheduleWeek[],
   startDate: string,
-): string | undefined {
+): ScheduleDay | undefined {
   return weeks
     .flatMap(week => week.days)
-    .find(({date, reportCount}) => date >= startDate && reportCount)?.date;
+    .find(({date, reportCount}) => date >= startDate && reportCount);
 }
 
 /** The day to select on paging to `week`: its first day with reports that is not yet past. */
 export function getWeekEntryDate(week: ScheduleWeek, today: string): string {
   const firstDate = week.startDate > today ? week.startDate : today;
-  return findReportDate([week], firstDate) ?? firstDate;
+  return findReportDay([week], firstDate)?.date ?? firstDate;
 }
 
 export function isClosedDay({holiday}: ScheduleDay): boolean {

@@ -8,14 +8,14 @@ import {useHolidays} from '@api/queries/holidays';
 import {useRuntime} from '@context/RuntimeContext';
 import {useFavoriteSymbols} from '@hooks/useFavoriteSymbols';
 import {useToday} from '@hooks/useToday';
-import {getWeekStart} from '@utils/dates';
+import {addDays, getWeekStart} from '@utils/dates';
 import {
   filterReports,
   groupReportsBySession,
   toCalendarFilter,
   type FilterChoice,
 } from './mappers';
-import {buildSchedule, findReportDate} from './schedule';
+import {buildSchedule, findReportDay} from './schedule';
 
 /** `chosenDate` is the user's pick. Without one, the next day that has reports is shown. */
 export function useUpcomingReports(
@@ -47,7 +47,7 @@ export function useUpcomingReports(
   const chosenDay = weeks
     .flatMap(week => week.days)
     .find(({date}) => date === chosenDate);
-  const date = chosenDay?.date ?? findReportDate(weeks, today) ?? today;
+  const date = chosenDay?.date ?? findReportDay(weeks, today)?.date ?? today;
   const week = weeks.find(({startDate}) => startDate === getWeekStart(date));
 
   const dayQuery = useDayReportsQuery(date);
@@ -75,7 +75,7 @@ export function useUpcomingReports(
     date,
     weeks,
     holiday: week?.days.find(day => day.date === date)?.holiday,
-    nextReportDate: findReportDate(weeks, date),
+    nextReportDay: findReportDay(weeks, addDays(date, 1)),
     sections,
     query: {
       data: reports,

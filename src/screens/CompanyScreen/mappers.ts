@@ -1,7 +1,6 @@
 import {t} from 'i18next';
 import type {CompanyDetail, CompanyReport} from '@api/schema';
 import type {Tone} from '@components/atoms/tones';
-import {countDaysBetween} from '@utils/dates';
 import {buildCompanyUrl} from '@utils/links';
 import {
   formatCompactDollars,

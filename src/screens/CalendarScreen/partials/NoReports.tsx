@@ -5,12 +5,8 @@ import {formatDate} from '@utils/dates';
 import type {CalendarState} from '../useCalendarScreen';
 
 function getNextAction(calendar: CalendarState): ButtonProps {
-  const {nextReportDate, date} = calendar.upcoming;
-  if (
-    calendar.mode === 'upcoming' &&
-    nextReportDate &&
-    nextReportDate !== date
-  ) {
+  const nextReportDate = calendar.upcoming.nextReportDay?.date;
+  if (calendar.mode === 'upcoming' && nextReportDate) {
     return {
       label: t('calendar.goToDate', {
         date: formatDate(nextReportDate, 'weekdayMonthDay'),

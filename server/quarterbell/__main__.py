@@ -1,0 +1,3 @@
+from quarterbell.cli import app
+
+app(prog_name="quarterbell")

@@ -31,9 +31,11 @@ export class ProcessGroup {
       detached: true,
     });
     this.children.add(child);
+    let lastLine = '';
     for (const input of [child.stdout, child.stderr]) {
       createInterface({input}).on('line', line => {
         if (line.trim() !== '' && !this.isStopping) {
+          lastLine = line;
           console.log(`[${label}] ${line}`);
         }
       });
@@ -47,7 +49,7 @@ export class ProcessGroup {
         if (exitCode === 0) {
           resolve();
         } else {
-          console.error(`${label} exited with code ${exitCode}`);
+          console.error(`${label} exited with code ${exitCode}: ${lastLine}`);
           this.stop(1);
         }
       });

@@ -6,7 +6,7 @@ import {START_TIME, TEST_PORTS} from './stack';
 
 async function startTestStack(): Promise<void> {
   const databaseUrl = new URL(DATABASE_URL);
-  databaseUrl.pathname = 'quarterbell_e2e';
+  databaseUrl.pathname += '_e2e';
   const options = {
     ports: TEST_PORTS,
     databaseUrl: databaseUrl.toString(),

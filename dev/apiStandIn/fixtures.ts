@@ -141,9 +141,7 @@ export const FIXTURES: Fixtures = {
     post: {...USER, premium: true, premiumExpiresAt: '2027-02-27T15:00:00Z'},
   },
   '/subscriptions/apple/notifications': {post: null},
-  '/tallies/{eventId}': {
-    get: {...TALLY, beat: null, miss: null, beatPercent: null, choice: null},
-  },
+  '/tallies/{eventId}': {get: TALLY},
   '/transcripts': {get: buildPage([CALL])},
   '/transcripts/{transcriptId}': {
     get: {

@@ -48,10 +48,12 @@ for (const [fault, reason] of [
 
 test.describe('a vote', () => {
   test.beforeEach(async ({phone, standIn: _}) => {
-    await phone.tap(/^CROX, /);
-    await phone.tap('Beat');
+    await phone.openTab('More');
+    await phone.tap('Sign in to start');
     await requestCode(phone, 'ana@example.com');
     await phone.page.getByLabel('6-digit code').fill('123456');
+    await expect(phone.getText('Signed in as ana@example.com')).toBeVisible();
+    await phone.openLink('quarterbell://company/CROX');
     await expect(phone.getText('68% Beat')).toBeVisible();
   });
 

@@ -39,20 +39,18 @@ export interface AppRuntime {
 }
 
 export function createRuntime(services: Services): AppRuntime {
+  const toasts = createToastStore();
   const storedState = {
-    session: createSession(services),
+    session: createSession(services, () =>
+      toasts.getState().showToast({message: t('errors.session_expired')}),
+    ),
     alerts: createAlertsStore(services.storage),
     favorites: createFavoritesStore(services.storage),
     purchases: createPurchasesStore(services.storage),
     preferences: createPreferencesStore(services.storage),
   };
-  const toasts = createToastStore();
   const api = createApiClient(services);
-  api.use(
-    createSessionMiddleware(storedState.session, () =>
-      toasts.getState().showToast({message: t('errors.session_expired')}),
-    ),
-  );
+  api.use(createSessionMiddleware(storedState.session));
 
   let loading: Promise<unknown> | undefined;
   const runtime: AppRuntime = {

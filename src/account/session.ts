@@ -13,19 +13,27 @@ export interface Session {
   getToken(): Promise<string | null>;
   start(signIn: SignIn): Promise<void>;
   end(): Promise<void>;
+  /** Ends a session that the server has refused, and tells the user. */
+  expire(): Promise<void>;
   /** Calls `listener` on sign-in and sign-out. Returns the unsubscriber. */
   onUserChange(listener: (user: User | null) => void): () => void;
 }
 
-export function createSession({
-  crashReporter,
-  storage,
-  tokenStore,
-}: Services): Session {
+export function createSession(
+  {crashReporter, storage, tokenStore}: Services,
+  onExpired: () => void,
+): Session {
   const store = createPersistedStore<{user: User | null}>(storage, 'session', {
     user: null,
   });
   let token: string | null = null;
+
+  async function end(): Promise<void> {
+    token = null;
+    store.setState({user: null});
+    await tokenStore.clearToken();
+  }
+
   return {
     store,
     load: store.load,
@@ -46,10 +54,10 @@ export function createSession({
       token = signIn.token;
       store.setState({user: signIn.user});
     },
-    async end() {
-      token = null;
-      store.setState({user: null});
-      await tokenStore.clearToken();
+    end,
+    expire() {
+      onExpired();
+      return end();
     },
     onUserChange: listener =>
       store.subscribe(({user}, previous) => {
@@ -61,10 +69,7 @@ export function createSession({
 }
 
 /** Sends the bearer token, and ends the session when the server answers it with 401. */
-export function createSessionMiddleware(
-  session: Session,
-  onExpired: () => void,
-): Middleware {
+export function createSessionMiddleware(session: Session): Middleware {
   async function getAuthorization(): Promise<string | null> {
     const token = await session.getToken();
     return token === null ? null : `Bearer ${token}`;
@@ -83,8 +88,7 @@ export function createSessionMiddleware(
         session.store.getState().user !== null &&
         request.headers.get('Authorization') === (await getAuthorization())
       ) {
-        await session.end();
-        onExpired();
+        await session.expire();
       }
     },
   };

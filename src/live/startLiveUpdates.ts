@@ -1,5 +1,4 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
-import {t} from 'i18next';
 import {getVotesKey, storeTally} from '@api/queries/votes';
 import type {AccountChange} from '@api/schema';
 import {refreshUser} from '../account/sync';
@@ -60,14 +59,12 @@ function refetchLiveData(runtime: AppRuntime): void {
 
 /** Keeps the socket open while the app is in the foreground and online. Returns the stop function. */
 export function startLiveUpdates(runtime: AppRuntime): () => void {
-  const {live, services, session, toasts} = runtime;
+  const {live, services, session} = runtime;
   const listener: LiveListener = {
     onMessage: message => applyMessage(runtime, message),
     onReconnect: () => refetchLiveData(runtime),
-    onUnauthorized() {
-      session.end().catch(services.crashReporter.reportError);
-      toasts.getState().showToast({message: t('errors.session_expired')});
-    },
+    onUnauthorized: () =>
+      session.expire().catch(services.crashReporter.reportError),
   };
 
   function updateConnection() {

@@ -3,6 +3,7 @@ import {
   getFollowing,
 } from '@api/queries/followedCompanies';
 import type {CompanyOverview} from '@api/schema';
+import {getCoveredReport} from '@utils/reports';
 import {reconcileAlerts} from '../alerts/reconcileAlerts';
 import type {AppRuntime} from '../runtime';
 import {buildWidgetPayload} from './widgetPayload';
@@ -28,7 +29,7 @@ async function updateAlerts(
   if (alertedCompanies) {
     await reconcileAlerts(notifier, {
       reports: alertedCompanies.flatMap(
-        ({isCovered, nextReport}) => (isCovered && nextReport) || [],
+        company => getCoveredReport(company) ?? [],
       ),
       hasEveningReminder: alertSettings.eveningReminder,
       timeZone: clock.getTimeZone(),

@@ -3,17 +3,14 @@ import type {CompanyOverview} from '@api/schema';
 import type {WidgetItem, WidgetPayload} from '@services/WidgetPublisher';
 import {buildCompanyUrl} from '@utils/links';
 import {formatDollars} from '@utils/numbers';
-import {formatSession} from '@utils/reports';
+import {formatSession, getCoveredReport} from '@utils/reports';
 
-function listWidgetItems({
-  symbol,
-  isCovered,
-  nextReport,
-  nextDividend,
-}: CompanyOverview): WidgetItem[] {
+function listWidgetItems(company: CompanyOverview): WidgetItem[] {
+  const {symbol, isCovered, nextDividend} = company;
+  const nextReport = getCoveredReport(company);
   const url = buildCompanyUrl(symbol);
   const items: WidgetItem[] = [];
-  if (isCovered && nextReport) {
+  if (nextReport) {
     const detail = t('alerts.widget.earnings', {
       session: formatSession(nextReport),
     });

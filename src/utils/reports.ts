@@ -1,5 +1,5 @@
 import {t} from 'i18next';
-import type {CalendarItem} from '@api/schema';
+import type {CalendarItem, CompanyOverview} from '@api/schema';
 import type {BadgeProps} from '@components/atoms/Badge';
 import {countDaysBetween, formatDate} from './dates';
 import {memoize} from './memoize';
@@ -39,6 +39,14 @@ export function formatMove({
   return status === 'scheduled' && previousDate !== null
     ? t('report.movedFrom', {date: formatDate(previousDate, 'monthDay')})
     : null;
+}
+
+/** A company that is no longer covered gets no alert, widget row or date among the favorites. */
+export function getCoveredReport({
+  isCovered,
+  nextReport,
+}: CompanyOverview): CalendarItem | null {
+  return isCovered ? nextReport : null;
 }
 
 export function isAwaitingResults(

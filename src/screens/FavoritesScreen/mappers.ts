@@ -5,6 +5,7 @@ import {addDays, formatWeek, getWeekStart} from '@utils/dates';
 import {groupBy} from '@utils/groupBy';
 import {
   formatReportCount,
+  getCoveredReport,
   isAwaitingResults,
   isRecentResult,
 } from '@utils/reports';
@@ -20,7 +21,7 @@ export interface Favorite {
 }
 
 export function getNextReport({company}: Favorite): CalendarItem | null {
-  return company?.isCovered ? company.nextReport : null;
+  return company ? getCoveredReport(company) : null;
 }
 
 /** Favorites without an overview sort first, and those without a date last. */

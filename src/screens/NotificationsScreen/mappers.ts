@@ -3,6 +3,7 @@ import type {CompanyOverview} from '@api/schema';
 import type {ListSection} from '@components/templates/ListScreen';
 import {planAlerts, type AlertPlanInput} from '@src/alerts/planAlerts';
 import {formatTime} from '@utils/dates';
+import {getCoveredReport} from '@utils/reports';
 
 export interface AlertRow {
   company: CompanyOverview;
@@ -25,8 +26,8 @@ export function toAlertRow(
   company: CompanyOverview,
   input: Omit<AlertPlanInput, 'reports'>,
 ): AlertRow {
-  const reports =
-    company.isCovered && company.nextReport ? [company.nextReport] : [];
+  const report = getCoveredReport(company);
+  const reports = report ? [report] : [];
   const fireAt = planAlerts({...input, reports})[0]?.fireAt;
   const detail =
     fireAt === undefined
